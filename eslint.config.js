@@ -69,6 +69,11 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: {
       eqeqeq: 'error',
+      // Metro resolves image assets through require().
+      '@typescript-eslint/no-require-imports': [
+        'error',
+        { allow: ['\\.png$'] },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
