@@ -1,0 +1,23 @@
+// A typed notification with any number of listeners.
+
+import type { Unsubscribe } from '../platform/types';
+
+export interface Emitter<Value> {
+  subscribe(listener: (value: Value) => void): Unsubscribe;
+  emit(value: Value): void;
+  getListenerCount(): number;
+}
+
+export function createEmitter<Value = void>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    emit(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+    getListenerCount: () => listeners.size,
+  };
+}
