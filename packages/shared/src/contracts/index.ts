@@ -1,2 +1,7 @@
+export * from './accounts';
 export * from './errors';
+export * from './places';
+export * from './reportFields';
+export * from './reports';
 export * from './resources';
+export { countCharacters } from './text';

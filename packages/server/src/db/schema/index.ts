@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './cameras';
+export * from './events';
+export * from './limits';
+export * from './votes';
