@@ -5,3 +5,4 @@ export * from './reportFields';
 export * from './reports';
 export * from './resources';
 export { countCharacters } from './text';
+export * from './tiles';
