@@ -79,6 +79,30 @@ export function movePoint(
   };
 }
 
+/**
+ * Finds the point of a segment that is nearest to `point`, on a plane tangent
+ * at `point`. `fraction` is 0 at `start` and 1 at `end`.
+ */
+export function projectOntoSegment(
+  point: LatLng,
+  start: LatLng,
+  end: LatLng
+): { fraction: number; distanceM: number } {
+  const lngScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
+  const pointX = normalizeLongitude(point.lng - start.lng) * lngScale;
+  const pointY = point.lat - start.lat;
+  const endX = normalizeLongitude(end.lng - start.lng) * lngScale;
+  const endY = end.lat - start.lat;
+  const dotProduct = pointX * endX + pointY * endY;
+  const fraction =
+    dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (endX * endX + endY * endY));
+  const distanceDeg = Math.hypot(
+    pointX - fraction * endX,
+    pointY - fraction * endY
+  );
+  return { fraction, distanceM: distanceDeg * METRES_PER_DEGREE };
+}
+
 /** Returns a box that contains the circle of `radiusM` around `center`. */
 export function getBoundsAround(center: LatLng, radiusM: number): Bounds {
   const deltaLat = radiusM / METRES_PER_DEGREE;

@@ -8,7 +8,10 @@ import {
   type Bounds,
   type LatLng,
 } from './geometry';
-import { getGeohashBounds, listTilesInBounds } from './tiles';
+import { getGeohashBounds, TILE_ID_LENGTH } from './tiles';
+
+/** A geohash character holds 5 bits, which alternate between the two axes. */
+const TILES_PER_AXIS = 2 ** ((TILE_ID_LENGTH * 5) / 2);
 
 export interface TileIndex<Item extends LatLng> {
   /** Replaces a tile's contents. Every item must lie inside the tile. */
@@ -25,6 +28,32 @@ interface IndexedTile<Item> {
   items: readonly Item[];
   /** Built by the first query, which keeps a cold start cheap. */
   tree?: KDBush;
+}
+
+// Tiles are keyed by row and column, so that a query encodes no geohash. As in
+// `encodeGeohash`, a point on an edge belongs to the tile south or west of it.
+function getRow(lat: number): number {
+  return Math.max(0, Math.ceil(((lat + 90) / 180) * TILES_PER_AXIS) - 1);
+}
+
+function getColumn(lng: number): number {
+  return Math.max(0, Math.ceil(((lng + 180) / 360) * TILES_PER_AXIS) - 1);
+}
+
+function getGridKey({ north, east }: Bounds): number {
+  return getRow(north) * TILES_PER_AXIS + getColumn(east);
+}
+
+function listGridKeys({ south, west, north, east }: Bounds): number[] {
+  const gridKeys: number[] = [];
+  const lastRow = getRow(north);
+  const lastColumn = getColumn(east);
+  for (let row = getRow(south); row <= lastRow; row++) {
+    for (let column = getColumn(west); column <= lastColumn; column++) {
+      gridKeys.push(row * TILES_PER_AXIS + column);
+    }
+  }
+  return gridKeys;
 }
 
 function buildTree(items: readonly LatLng[]): KDBush {
@@ -54,20 +83,21 @@ function searchTile<Item extends LatLng>(
 }
 
 export function createTileIndex<Item extends LatLng>(): TileIndex<Item> {
-  const tiles = new Map<string, IndexedTile<Item>>();
+  const tiles = new Map<number, IndexedTile<Item>>();
 
   return {
     setTile(tileId, items) {
-      tiles.set(tileId, { bounds: getGeohashBounds(tileId), items });
+      const bounds = getGeohashBounds(tileId);
+      tiles.set(getGridKey(bounds), { bounds, items });
     },
     deleteTile(tileId) {
-      tiles.delete(tileId);
+      tiles.delete(getGridKey(getGeohashBounds(tileId)));
     },
     findInRadius(center, radiusM) {
       const matches: Item[] = [];
       for (const box of splitAtAntimeridian(getBoundsAround(center, radiusM))) {
-        for (const tileId of listTilesInBounds(box)) {
-          for (const item of searchTile(tiles.get(tileId), box)) {
+        for (const gridKey of listGridKeys(box)) {
+          for (const item of searchTile(tiles.get(gridKey), box)) {
             if (getDistanceM(center, item) <= radiusM) matches.push(item);
           }
         }
