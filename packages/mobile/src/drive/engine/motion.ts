@@ -42,11 +42,14 @@ export function getAccuracyM(fix: Fix): number {
   return fix.accuracyM ?? 0;
 }
 
+export function hasValidCoordinates({ lat, lng }: Fix): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+}
+
 export function isFixUsable(fix: Fix): boolean {
   return (
     Number.isFinite(fix.t) &&
-    Math.abs(fix.lat) <= 90 &&
-    Math.abs(fix.lng) <= 180 &&
+    hasValidCoordinates(fix) &&
     getAccuracyM(fix) <= MAX_USABLE_ACCURACY_M
   );
 }

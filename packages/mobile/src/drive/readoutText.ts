@@ -1,0 +1,22 @@
+// The readout as text, shared by the panel, the widgets and the notifications.
+
+import { REPORT_TYPE_LABELS } from '../helpers/format';
+import type { DriveReadout } from './types';
+
+/** `isMuted` tells whether camera alerts are muted in the current country. */
+export function getReadoutHeadline(
+  readout: DriveReadout,
+  isAreaLoaded: boolean,
+  isMuted = false
+): string {
+  if (readout.targetAhead) {
+    return REPORT_TYPE_LABELS[readout.targetAhead.target.type];
+  }
+  if (readout.status === 'noGps') return 'No GPS';
+  if (isMuted) return 'Camera alerts muted';
+  if (readout.section) return 'Average speed check';
+  if (!isAreaLoaded) return 'No saved data here';
+  return readout.nearbyCameraCount > 0
+    ? 'No cameras ahead'
+    : 'No cameras nearby';
+}
