@@ -3,17 +3,19 @@
 import { polygonCentroid } from 'd3-polygon';
 import { simplifyLine, translatePoint, type Point } from './plane';
 import { BLOCK_PARKS } from './plan/places';
-import { createPointIndex, type PointIndex } from './pointIndex';
+import { indexLinePoints, type PointIndex } from './pointIndex';
 import type { Area, Line } from './types';
 
-const RAY_COUNT = 120;
-const MAX_RADIUS_M = 130;
+const RAY_COUNT = 160;
+const MAX_RADIUS_M = 150;
 const VERGE_M = 8;
-
-type RoadIndex = PointIndex<{ point: Point }>;
+const OUTLINE_TOLERANCE_M = 2;
 
 /** Casts rays from `center` and returns where each one reaches a road's verge. */
-function castRays(roadIndex: RoadIndex, center: Point): Point[] {
+function castRays(
+  roadIndex: PointIndex<{ point: Point }>,
+  center: Point
+): Point[] {
   return Array.from({ length: RAY_COUNT }, (_, rayIndex) => {
     const angle = (2 * Math.PI * rayIndex) / RAY_COUNT;
     const isClear = (radiusM: number) =>
@@ -26,15 +28,15 @@ function castRays(roadIndex: RoadIndex, center: Point): Point[] {
 }
 
 export function shapeBlockParks(roads: Line[]): Area[] {
-  const roadIndex: RoadIndex = createPointIndex();
-  roadIndex.addItems(
-    roads.flatMap(road => road.points.map(point => ({ point })))
-  );
+  const roadIndex = indexLinePoints(roads);
   return BLOCK_PARKS.map(({ point, tags }) => {
     // The planned point may lie at the block's edge, so the rays are cast twice.
     const blockCenter = polygonCentroid(castRays(roadIndex, point));
     return {
-      outline: simplifyLine(castRays(roadIndex, blockCenter), 1.5),
+      outline: simplifyLine(
+        castRays(roadIndex, blockCenter),
+        OUTLINE_TOLERANCE_M
+      ),
       tags,
     };
   });

@@ -1,7 +1,6 @@
 // Splits roads into ways on the ground and ways on bridges.
 
-import { createPointIndex } from './pointIndex';
-import type { Point } from './plane';
+import { indexLinePoints } from './pointIndex';
 import type { Line } from './types';
 
 const BRIDGE_TAGS = { bridge: 'yes', layer: '1' };
@@ -12,11 +11,7 @@ export function addBridges(
   crossedLines: Line[],
   halfSpanM: number
 ): Line[] {
-  const crossedIndex = createPointIndex<{ point: Point }>();
-  crossedIndex.addItems(
-    crossedLines.flatMap(line => line.points.map(point => ({ point })))
-  );
-
+  const crossedIndex = indexLinePoints(crossedLines);
   return roads.flatMap(({ points, tags }) => {
     const bridgeFlags = points.map(
       point => crossedIndex.findInRadius(point, halfSpanM).length > 0

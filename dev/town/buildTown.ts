@@ -5,6 +5,7 @@ import { createRandom } from '../random';
 import { shapeBlockParks } from './blockParks';
 import { addBridges } from './bridges';
 import { placeBuildings } from './buildings';
+import { layOutFields } from './fields';
 import { growStreets } from './growStreets';
 import { createOsmBuilder, type OsmBuilder } from './osmBuilder';
 import type { OsmData, Tags } from './osmPbfWriter';
@@ -102,6 +103,7 @@ export function buildTown(): Required<OsmData> {
   builder.addLines([...listPlannedWays(), ...streets]);
   builder.addLines([RIVER, STREAM, RAILWAY, ...FOOTPATHS]);
   for (const area of [
+    ...layOutFields(random),
     ...districtAreas,
     ...OPEN_AREAS,
     ...blockParks,

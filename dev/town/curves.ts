@@ -73,3 +73,16 @@ export function tracePolygon(corners: Point[]): Point[] {
     sampleBezier([corner, corners[(index + 1) % corners.length]])
   );
 }
+
+/** Displaces a smooth outline by a few sine waves, which gives a natural edge. */
+export function roughenOutline(outline: Point[], amplitudeM: number): Point[] {
+  const getShiftM = (phaseM: number) =>
+    amplitudeM *
+    (1.5 * Math.sin(phaseM / 173) +
+      Math.sin(phaseM / 71) +
+      Math.sin(phaseM / 29) / 4);
+  return outline.map(([x, y]) => [
+    x + getShiftM(y + x / 3),
+    y + getShiftM(x - y / 3),
+  ]);
+}

@@ -2,6 +2,7 @@
 
 import RBush, { type BBox } from 'rbush';
 import { measureDistance, type Point } from './plane';
+import type { Line } from './types';
 
 export interface PointIndex<Item> {
   addItems(items: Item[]): void;
@@ -36,4 +37,10 @@ export function createPointIndex<
         .map(entry => entry.item)
         .filter(item => measureDistance(center, item.point) <= radiusM),
   };
+}
+
+export function indexLinePoints(lines: Line[]): PointIndex<{ point: Point }> {
+  const index = createPointIndex();
+  index.addItems(lines.flatMap(line => line.points.map(point => ({ point }))));
+  return index;
 }

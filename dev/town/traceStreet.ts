@@ -32,7 +32,9 @@ const MAX_TURN_PER_STEP = 0.12;
 const JUNCTION_REACH_M = 34;
 const BARRIER_CLEARANCE_M = 36;
 const MIN_STREET_LENGTH_M = 45;
-const MIN_DEAD_END_STEPS = 6;
+const MIN_DEAD_END_STEPS = 7;
+/** A street ends where it converges on another to this share of their spacing. */
+const MIN_SPACING_SHARE = 0.55;
 /** Lines whose directions have a larger absolute cosine count as parallel. */
 const PARALLEL_COSINE = 0.8;
 const MAX_JUNCTION_DEVIATION = 0.15;
@@ -59,24 +61,29 @@ function findJunction(
     .at(0);
 }
 
-function hasRoom(
+/** Doubles the spacing along one axis, which varies by area, so that blocks are oblong. */
+function getSpacingFactor([x, y]: Point, angle: number): number {
+  return 1 + Math.cos(angle - x / 700 - y / 900) ** 2;
+}
+
+function hasClearance(
   network: PointIndex<NetworkVertex>,
   point: Point,
   angle: number,
-  clearanceM: number
+  spacingM: number
 ): boolean {
+  // Only what lies ahead counts, so a street can continue another across a road.
+  const isConflicting = (vertex: NetworkVertex) =>
+    isParallel(vertex, angle) &&
+    Math.cos(measureAngle(point, vertex.point) - angle) > 0;
   return (
     findDistrictStyle(point) !== null &&
     !network
       .findInRadius(point, BARRIER_CLEARANCE_M)
       .some(vertex => vertex.isBarrier) &&
-    !network.findInRadius(point, clearanceM).some(vertex => {
-      // A street in line with this one, as across a crossroads, takes no room.
-      const lateralM =
-        measureDistance(point, vertex.point) *
-        Math.sin(measureAngle(point, vertex.point) - angle);
-      return isParallel(vertex, angle) && Math.abs(lateralM) > STEP_M;
-    })
+    !network
+      .findInRadius(point, spacingM * getSpacingFactor(point, angle))
+      .some(isConflicting)
   );
 }
 
@@ -89,7 +96,8 @@ export function traceStreet(
   random: Random
 ): TracedStreet | null {
   const probe = translatePoint(start, startAngle, JUNCTION_REACH_M);
-  if (!hasRoom(network, probe, startAngle, style.streetSpacingM)) return null;
+  if (!hasClearance(network, probe, startAngle, style.streetSpacingM))
+    return null;
 
   const maxStepCount = random.nextFloat(...style.streetLengthM) / STEP_M;
   const controlPoints = [start];
@@ -102,7 +110,12 @@ export function traceStreet(
     point = junction?.point ?? translatePoint(point, angle, STEP_M);
     if (
       !junction &&
-      !hasRoom(network, point, angle, 0.6 * style.streetSpacingM)
+      !hasClearance(
+        network,
+        point,
+        angle,
+        MIN_SPACING_SHARE * style.streetSpacingM
+      )
     )
       break;
     controlPoints.push(point);

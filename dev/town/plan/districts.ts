@@ -1,7 +1,7 @@
 // The built-up districts, and how streets and buildings are laid out in each.
 
 import { polygonContains } from 'd3-polygon';
-import { traceOutline } from '../curves';
+import { roughenOutline, traceOutline } from '../curves';
 import { simplifyLine, type Point } from '../plane';
 import type { District, DistrictStyle } from '../types';
 import { OPEN_AREAS } from './landscape';
@@ -76,11 +76,20 @@ const INDUSTRIAL_ESTATE: DistrictStyle = {
   },
 };
 
-function createDistrict(style: DistrictStyle, controlPoints: string): District {
-  return {
-    style,
-    outline: simplifyLine(traceOutline(controlPoints), OUTLINE_TOLERANCE_M),
-  };
+const VILLAGE: DistrictStyle = {
+  ...SUBURB,
+  streetSpacingM: 105,
+  streetLengthM: [120, 420],
+  crossingProbability: 0.1,
+};
+
+function createDistrict(
+  style: DistrictStyle,
+  controlPoints: string,
+  roughnessM = 0
+): District {
+  const outline = roughenOutline(traceOutline(controlPoints), roughnessM);
+  return { style, outline: simplifyLine(outline, OUTLINE_TOLERANCE_M) };
 }
 
 /** Where districts overlap, the first one listed applies. */
@@ -99,17 +108,21 @@ export const DISTRICTS: District[] = [
   ),
   createDistrict(
     SUBURB,
-    `-1950,250 -1750,800 -1400,1250 -850,1520 -200,1560 450,1560 1100,1400
-    1500,950 1950,650 2050,100 1850,-420 1300,-600 950,-1100 750,-1520 0,-1560
-    -800,-1560 -1500,-1350 -1700,-900 -1800,-300`
+    `-2200,200 -2150,520 -1650,620 -1600,1180 -1150,1200 -950,1580 -450,1450
+    -50,1400 350,1700 750,1300 1250,1500 1450,1000 1500,560 2100,400 2150,-50
+    1750,-220 1700,-600 1300,-600 950,-1100 750,-1380 300,-1400 0,-1640
+    -600,-1600 -950,-1330 -1700,-1380 -1800,-1000 -1450,-750 -1650,-350 -1620,-50`,
+    22
   ),
   createDistrict(
-    SUBURB,
-    '-1150,2850 -1100,3250 -700,3400 -320,3300 -400,2900 -800,2680'
+    VILLAGE,
+    '-1080,2720 -1050,3000 -1200,3280 -750,3330 -250,3420 -220,3080 -560,2900 -720,2640',
+    16
   ),
   createDistrict(
-    SUBURB,
-    '-300,-2600 0,-2330 450,-2330 720,-2600 450,-2950 0,-3020'
+    VILLAGE,
+    '-500,-2560 -80,-2480 60,-2200 380,-2380 850,-2420 800,-2740 400,-2830 180,-3150 -80,-2880 -450,-2820',
+    16
   ),
 ];
 

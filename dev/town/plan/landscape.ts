@@ -1,6 +1,6 @@
 // The town's river, lake, woods, large parks, footpaths and railway.
 
-import { traceCurve, traceOutline } from '../curves';
+import { roughenOutline, traceCurve, traceOutline } from '../curves';
 import type { Tags } from '../osmPbfWriter';
 import { offsetLine, sliceLine, type Point } from '../plane';
 import type { Area, Line } from '../types';
@@ -36,19 +36,6 @@ function traceRibbon(centerline: Point[], halfWidthM: number): Point[] {
   ];
 }
 
-/** Displaces a smooth outline by a few sine waves, which gives a natural edge. */
-function roughenOutline(outline: Point[], amplitudeM: number): Point[] {
-  const getShiftM = (phaseM: number) =>
-    amplitudeM *
-    (Math.sin(phaseM / 97) +
-      Math.sin(phaseM / 41) / 2 +
-      Math.sin(phaseM / 17) / 6);
-  return outline.map(([x, y]) => [
-    x + getShiftM(y + x / 3),
-    y + getShiftM(x - y / 3),
-  ]);
-}
-
 function createAreas(
   tags: Tags,
   roughnessM: number,
@@ -68,11 +55,7 @@ export const OPEN_AREAS: Area[] = [
     'Kestrel Forest': `-2050,1900 -1400,1680 -600,1760 100,1850 800,1830 1250,2150
       1500,2800 1000,3250 560,2900 0,2850 -450,2560 -1200,2520 -1800,2600`,
     'Glasswater Wood':
-      '1900,2180 2500,2150 2950,1650 3050,1100 3600,1300 3550,2200 2700,2750',
-    'Fox Covert': '-3300,-650 -2750,-500 -2300,-650 -2400,-1100 -3050,-1180',
-    'Badger Copse': '-1500,-2000 -800,-1980 -400,-2200 -750,-2400 -1400,-2320',
-    'Long Spinney': '650,-1950 1400,-1830 1850,-1950 1500,-2300 850,-2270',
-    'Piper Wood': '2650,-750 3250,-760 3650,-950 3200,-1250 2700,-1200',
+      '1560,1900 2000,1700 2500,1450 2750,1150 3300,1250 3250,1900 2700,2500 1900,2400',
   }),
   {
     outline: traceRibbon(RIVER_IN_TOWN, 72),
@@ -80,8 +63,9 @@ export const OPEN_AREAS: Area[] = [
   },
   ...createAreas({ leisure: 'park' }, 0, {
     'Jubilee Park':
-      '-1080,-400 -1130,-180 -900,-90 -620,-130 -440,-260 -450,-420 -800,-370',
-    'Weir Meadows': '330,-500 400,-700 700,-605 980,-570 1040,-430 720,-350',
+      '-1110,-430 -1175,-230 -1205,-135 -1140,-125 -900,-145 -620,-150 -470,-240 -385,-352 -200,-433 -70,-455 -200,-480 -420,-450 -800,-380',
+    'Weir Meadows':
+      '300,-500 310,-720 360,-745 700,-618 980,-585 1040,-545 1090,-430 720,-350',
   }),
   {
     outline: traceRibbon(RIVER.points, RIVER_HALF_WIDTH_M),
@@ -89,10 +73,10 @@ export const OPEN_AREAS: Area[] = [
   },
   ...createAreas({ natural: 'water', water: 'lake' }, 20, {
     Glasswater:
-      '1480,1250 1560,1620 1850,1880 2300,1890 2620,1580 2560,1250 2230,1090 1900,1180 1660,1090',
+      '1500,1230 1580,1560 1850,1850 2250,1900 2600,1640 2420,1480 2420,1230 2230,1060 2020,1300 1800,1280 1640,1100',
   }),
   ...createAreas({ natural: 'water', water: 'pond' }, 5, {
-    'Swan Pond': '-930,-240 -860,-180 -740,-195 -690,-245 -790,-255 -870,-285',
+    'Swan Pond': '-960,-270 -880,-220 -740,-225 -670,-275 -790,-280 -890,-315',
   }),
 ];
 
@@ -105,4 +89,14 @@ export const FOOTPATHS: Line[] = [
     points: offsetLine(RIVER_IN_TOWN, -42),
     tags: { highway: 'footway', name: 'South Bank Walk' },
   },
+  ...[
+    '-1150,-120 -1050,-210 -880,-185 -700,-195 -590,-280 -560,-377',
+    '-1050,-210 -1030,-310 -930,-350 -800,-345',
+    '-590,-280 -530,-255 -475,-232',
+    '360,-745 440,-620 620,-540 720,-375',
+    '980,-585 850,-500 620,-540',
+  ].map(controlPoints => ({
+    points: traceCurve(controlPoints),
+    tags: { highway: 'footway' },
+  })),
 ];

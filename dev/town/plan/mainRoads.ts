@@ -3,8 +3,9 @@
 
 import { parsePoints, traceCurve } from '../curves';
 import type { Tags } from '../osmPbfWriter';
-import { findNearestIndex, type Point } from '../plane';
+import { findNearestIndex, offsetLine, sliceLine, type Point } from '../plane';
 import type { Line } from '../types';
+import { RIVER } from './landscape';
 import {
   MOTORWAY,
   MOTORWAY_EAST_END,
@@ -12,6 +13,9 @@ import {
   PARALLEL_ROAD,
   UNDERPASS_ROADS,
 } from './motorway';
+
+const QUAY_OFFSET_M = 80;
+const QUAY_VERTEX_STRIDE = 20;
 
 function createRoads(
   tags: Tags,
@@ -27,14 +31,14 @@ const TOWN_ROADS = [
   ...createRoads(
     { highway: 'primary', maxspeed: '50' },
     {
-      'Bridge Street': '-90,-1130 -60,-820 -30,-290',
+      'Bridge Street': '-90,-1130 -60,-820 -38,-440 -30,-290',
       'Station Road': '30,340 70,520 110,760 220,1180',
       'Westgate Road': '-400,40 -760,70 -1280,190 -1700,230 -2050,330',
       'Harvest Road': '410,20 800,90 1330,80 1750,170 2100,150',
       'North Rampart':
-        '-400,40 -370,170 -250,290 30,340 300,270 395,140 410,20',
+        '-400,40 -365,150 -250,290 -150,325 30,340 210,318 300,270 410,20',
       'South Rampart':
-        '410,20 385,-100 270,-220 -30,-290 -290,-200 -385,-80 -400,40',
+        '410,20 405,-90 330,-185 170,-250 -30,-290 -200,-262 -300,-190 -400,40',
       'Southern Avenue': '-900,-1000 -520,-1040 -90,-1130 450,-1060 950,-1020',
     }
   ),
@@ -66,20 +70,39 @@ const TOWN_ROADS = [
   ),
 ];
 
+/** Traces a street along the river bank, from one bridge road to the next. */
+function traceQuay(leftOffsetM: number, from: Point, to: Point): Point[] {
+  const roadPoints = TOWN_ROADS.flatMap(road => road.points);
+  const [start, end] = [from, to].map(
+    near => roadPoints[findNearestIndex(roadPoints, near)]
+  );
+  const bank = sliceLine(offsetLine(RIVER.points, leftOffsetM), start, end);
+  const bankPoints = bank
+    .filter((_, index) => index % QUAY_VERTEX_STRIDE === 0)
+    .slice(1, -1);
+  return [start, ...bankPoints, end];
+}
+
+const BOUNDARY_STREETS = createRoads(
+  { highway: 'unclassified', maxspeed: '30' },
+  {
+    'Wool Quay': traceQuay(QUAY_OFFSET_M, [-40, -460], [1200, -360]),
+    'Ferry Quay': traceQuay(-QUAY_OFFSET_M, [-1070, -590], [-50, -620]),
+    'Jubilee Parade':
+      '-1230,-120 -1140,-113 -900,-134 -615,-140 -460,-233 -380,-345 -200,-425 -38,-440',
+  }
+);
+
 const COUNTRY_ROADS = [
   ...createRoads(
     { highway: 'primary', maxspeed: '80' },
     {
       'West Plains Road': [
-        ...parsePoints(
-          '-2050,330 -2600,380 -3050,230 -3500,-250 -4050,-650 -4280,-1020'
-        ),
+        ...parsePoints('-2050,330 -2600,380 -3050,230 -3500,-250 -3850,-650'),
         MOTORWAY_WEST_END,
       ],
       'East Plains Road': [
-        ...parsePoints(
-          '2100,150 2700,90 3300,-80 3750,-520 4200,-850 4280,-1170'
-        ),
+        ...parsePoints('2100,150 2700,90 3300,-80 3680,-480 3900,-900'),
         MOTORWAY_EAST_END,
       ],
       'Tunnel Road': '220,1180 340,1520 420,1900',
@@ -113,11 +136,37 @@ const COUNTRY_ROADS = [
         '-680,3040 -1100,3200 -1800,2900 -2250,2100 -2350,1300 -2560,800 -2600,380',
     }
   ),
+  ...createRoads(
+    { highway: 'trunk', maxspeed: '100' },
+    {
+      'Foothills Highway': [
+        MOTORWAY_WEST_END,
+        ...parsePoints('-4600,-1100 -5200,-1130'),
+      ],
+      'Coast Highway': [
+        MOTORWAY_EAST_END,
+        ...parsePoints('4600,-1260 5200,-1330'),
+      ],
+    }
+  ),
+  ...createRoads(
+    { highway: 'unclassified', maxspeed: '60' },
+    {
+      'Shearers Lane': '-2350,1300 -1900,1330 -1500,1120 -1120,850',
+      'Tussock Lane': '-2250,2100 -3000,2230 -3800,2130 -5200,2500',
+      'Covert Lane': '-3500,-250 -3050,-700 -2450,-830 -2130,-1340',
+      'Piper Lane': '2130,-1290 2650,-1020 3350,-1050 3900,-900',
+      'Windmill Lane': '2800,1600 3500,1750 4300,1620 5200,1900',
+      'Longacre Lane': '-1750,-2420 -2500,-2800 -3600,-2750 -5200,-3200',
+      'Creamery Lane': '1900,-2350 2700,-2600 3900,-2500 5200,-2900',
+    }
+  ),
 ];
 
 /** Every planned road but the motorway, which side streets cannot join. */
 export const MAIN_ROADS: Line[] = [
   ...TOWN_ROADS,
+  ...BOUNDARY_STREETS,
   ...COUNTRY_ROADS,
   ...UNDERPASS_ROADS,
   PARALLEL_ROAD,

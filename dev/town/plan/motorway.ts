@@ -106,7 +106,9 @@ export const UNDERPASS_ROADS: Line[] = [
       [-90, -1130],
       [-70, -1400],
       getMotorwayPoint(0, PARALLEL_ROAD_OFFSET_M),
-      ...parsePoints('30,-1900 150,-2300 200,-2650 120,-3050'),
+      ...parsePoints(
+        '30,-1900 150,-2300 200,-2650 120,-3050 -150,-3500 -200,-4000'
+      ),
     ]),
     tags: { highway: 'secondary', name: 'Oxley Road', maxspeed: '40' },
   },
