@@ -4,3 +4,13 @@
 export class RegionImportError extends Error {
   override name = 'RegionImportError';
 }
+
+export function createUnreadableFileError(
+  filePath: string,
+  cause: unknown
+): RegionImportError {
+  return new RegionImportError(
+    `${filePath} cannot be read (${(cause as Error).message}).`,
+    { cause }
+  );
+}

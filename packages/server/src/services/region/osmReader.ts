@@ -6,7 +6,7 @@ import { open, type FileHandle } from 'node:fs/promises';
 import { inflateSync } from 'node:zlib';
 import { parse } from 'osm-pbf-parser-node';
 import { PbfReader } from 'pbf';
-import { RegionImportError } from './errors';
+import { createUnreadableFileError, RegionImportError } from './errors';
 
 export type OsmTags = Partial<Record<string, string>>;
 
@@ -130,17 +130,12 @@ export async function* readOsmElements(
   filePath: string,
   onProgress?: (fraction: number) => void
 ): AsyncGenerator<OsmElement[]> {
-  const handle = await open(filePath).catch((error: Error) => {
-    throw new RegionImportError(`Cannot read the extract: ${error.message}`, {
-      cause: error,
-    });
+  const handle = await open(filePath).catch(error => {
+    throw createUnreadableFileError(filePath, error);
   });
   try {
-    const stats = await handle.stat();
-    if (!stats.isFile()) {
-      throw new RegionImportError(`${filePath} is not a file.`);
-    }
-    const file = { path: filePath, handle, sizeBytes: stats.size };
+    const { size: sizeBytes } = await handle.stat();
+    const file = { path: filePath, handle, sizeBytes };
     await validateSignature(file);
     let offset = 0;
     while (offset < file.sizeBytes) {
