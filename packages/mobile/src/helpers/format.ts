@@ -2,6 +2,7 @@
 
 import {
   convertFromKmh,
+  type Place,
   type ReportType,
   type SignedLimit,
   type SpeedUnit,
@@ -78,4 +79,31 @@ export function formatDuration(durationS: number): string {
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+const COMPASS_POINTS = [
+  'north',
+  'north-east',
+  'east',
+  'south-east',
+  'south',
+  'south-west',
+  'west',
+  'north-west',
+];
+
+export function formatDirection(directionDeg: number | null): string {
+  if (directionDeg === null) return 'Both directions';
+  const sectorDeg = 360 / COMPASS_POINTS.length;
+  const pointIndex =
+    Math.round(directionDeg / sectorDeg) % COMPASS_POINTS.length;
+  return `Going ${COMPASS_POINTS[pointIndex]} (${directionDeg}°)`;
+}
+
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatPlaceLocation(place: Place): string {
+  return [place.locality, place.country].filter(Boolean).join(', ');
 }

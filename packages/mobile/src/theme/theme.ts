@@ -17,6 +17,9 @@ export const sizes = {
   contentWidth: 560,
 } as const;
 
+/** Text over the map scales only this far, so that the road stays visible. */
+export const MAX_DRIVING_FONT_SCALE = 1.3;
+
 export const typography = {
   display: { fontSize: 32, fontWeight: '700', letterSpacing: -0.6 },
   title: { fontSize: 24, fontWeight: '700', letterSpacing: -0.4 },
@@ -41,6 +44,13 @@ export const fixedColors = {
   scrim: 'rgba(0, 0, 0, 0.5)',
   track: 'rgba(0, 0, 0, 0.18)',
   transparent: 'transparent',
+};
+
+export const illustrationColors = {
+  sky: '#06163A',
+  farHills: '#0A2F78',
+  ground: '#07183D',
+  road: '#14264F',
 };
 
 const lightColors = {

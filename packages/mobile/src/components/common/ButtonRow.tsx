@@ -1,0 +1,21 @@
+// Buttons side by side. They wrap when their labels no longer fit.
+
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/theme';
+
+export function ButtonRow({ children }: PropsWithChildren) {
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        child => child && <View style={styles.cell}>{child}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,103 @@
+// The frame of a page: safe areas, a header with Back, and a pinned footer.
+
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useTheme } from '../../context/ThemeContext';
+import { sizes, spacing } from '../../theme/theme';
+import { AppText } from './AppText';
+import { ChevronLeftIcon } from './icons';
+import { RoundButton } from './RoundButton';
+
+interface ScreenProps extends PropsWithChildren {
+  /** A heading, or a view to show in its place. Omit it for no header. */
+  title?: ReactNode;
+  footer?: ReactNode;
+}
+
+export function Screen({ title, footer, children }: ScreenProps) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }]}
+    >
+      <SafeAreaView style={styles.column}>
+        {title !== undefined && (
+          <View style={styles.header}>
+            <RoundButton
+              icon={ChevronLeftIcon}
+              label="Back"
+              onPress={navigation.goBack}
+            />
+            <View style={styles.fill}>
+              {typeof title === 'string' ? (
+                <AppText
+                  role="heading"
+                  variant="header"
+                  maxFontSizeMultiplier={1.5}
+                >
+                  {title}
+                </AppText>
+              ) : (
+                title
+              )}
+            </View>
+          </View>
+        )}
+        <View style={styles.fill}>{children}</View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A `Screen` whose children scroll in one padded column. */
+export function ScrollScreen({ children, ...screenProps }: ScreenProps) {
+  return (
+    <Screen {...screenProps}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.contentWidth,
+    alignSelf: 'center',
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  content: {
+    flexGrow: 1,
+    gap: spacing.xl,
+    padding: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,78 @@
+// What floats above the detector panel: one card at a time, otherwise the buttons.
+
+import type { LatLng } from '@highbeam/shared';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRuntime } from '../../context/RuntimeContext';
+import { useOpenReport } from '../../hooks/useOpenReport';
+import { useDriveState, useUser } from '../../hooks/useStores';
+import { spacing } from '../../theme/theme';
+import { LocateFixedIcon, PlusIcon } from '../common/icons';
+import { RoundButton } from '../common/RoundButton';
+import { DrivePrompts } from '../drive/DrivePrompts';
+import { QuickReportCard, type Sighting } from '../drive/QuickReportCard';
+
+interface MapControlsProps {
+  isFollowing: boolean;
+  /** Where a report starts when the user's position is unknown. */
+  getMapCenter: () => LatLng;
+  onRecentre: () => void;
+}
+
+export function MapControls({
+  isFollowing,
+  getMapCenter,
+  onRecentre,
+}: MapControlsProps) {
+  const { drive, platform } = useRuntime();
+  const user = useUser();
+  const openReport = useOpenReport();
+  const isDriving = useDriveState(state => state.isActive);
+  const [sighting, setSighting] = useState<Sighting | null>(null);
+
+  function beginReport() {
+    const { position } = drive.store.getState();
+    if (isDriving && user && position)
+      setSighting({ position, seenAtMs: platform.clock.now() });
+    else openReport(position ?? getMapCenter());
+  }
+
+  if (sighting)
+    return (
+      <QuickReportCard sighting={sighting} onClose={() => setSighting(null)} />
+    );
+  return (
+    <DrivePrompts>
+      <View style={styles.buttons}>
+        {!isFollowing && (
+          <RoundButton
+            isFloating
+            isLarge={isDriving}
+            icon={LocateFixedIcon}
+            iconColor="accent"
+            label="Recentre"
+            onPress={onRecentre}
+          />
+        )}
+        <RoundButton
+          isFloating
+          isLarge
+          color="amber"
+          icon={PlusIcon}
+          iconColor="ink"
+          label="Report"
+          onPress={beginReport}
+        />
+      </View>
+    </DrivePrompts>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.md,
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,0 +1,41 @@
+// Edits one of the user's pending reports.
+
+import { CAMERA_TYPES } from '@highbeam/shared';
+import { ReportForm } from '../../components/report/ReportForm';
+import { useRuntime } from '../../context/RuntimeContext';
+import type { ReportDraft } from '../../services/types';
+import type { ScreenProps } from '../types';
+
+function pickChangedFields(
+  original: ReportDraft,
+  edited: ReportDraft
+): Partial<ReportDraft> {
+  return Object.fromEntries(
+    Object.entries(edited).filter(
+      ([field, value]) => value !== original[field as keyof ReportDraft]
+    )
+  );
+}
+
+export function EditReportScreen({ route }: ScreenProps<'EditReport'>) {
+  const { report } = route.params;
+  const { contributions } = useRuntime().services;
+  return (
+    <ReportForm
+      title="Edit report"
+      notice={
+        report.upVotes > 0
+          ? 'Changing anything but the note clears this report’s up-votes.'
+          : undefined
+      }
+      submitLabel="Save changes"
+      sentMessage="Report updated"
+      types={report.kind === 'camera' ? CAMERA_TYPES : [report.type]}
+      headingDeg={report.directionDeg}
+      initialDraft={report}
+      onSubmit={draft =>
+        contributions.editReport(report.id, pickChangedFields(report, draft))
+      }
+    />
+  );
+}
