@@ -22,7 +22,7 @@ export interface FakeServer extends Backend {
   addCamera(overrides?: Partial<Camera>): Camera;
   addEvent(overrides?: Partial<RoadEvent>): RoadEvent;
   removeTarget(id: string): void;
-  /** `route` is "METHOD /path", or "*" for every request. Returns the stub's remover. */
+  /** `route` is "METHOD /path", or "*" for every request. The returned function undoes the stub. */
   stubRoute(route: string, response: TestResponse | RequestHandler): () => void;
   /** While true, every socket fails to open. */
   areSocketsBlocked: boolean;
@@ -66,7 +66,7 @@ function createTileTable() {
 
 export function createFakeServer(): FakeServer {
   const tables = { cameras: createTileTable(), events: createTileTable() };
-  const stubs = new Map<string, TestResponse | RequestHandler>();
+  const stubs = new Map<string, TestResponse | RequestHandler | undefined>();
   const subscriptions = new Map<SocketHandlers, string[]>();
 
   function sendMessage(handlers: SocketHandlers, message: object): void {
@@ -142,8 +142,9 @@ export function createFakeServer(): FakeServer {
       announceTiles('events', tables.events.removeItem(id));
     },
     stubRoute(route, response) {
+      const previousStub = stubs.get(route);
       stubs.set(route, response);
-      return () => void stubs.delete(route);
+      return () => void stubs.set(route, previousStub);
     },
     broadcastMessage(message) {
       for (const handlers of subscriptions.keys())

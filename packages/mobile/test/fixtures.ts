@@ -3,12 +3,14 @@
 import {
   encodeGeohash,
   getEventLifetimeMs,
+  isCameraType,
   type Camera,
   type LatLng,
   type RoadEvent,
   type User,
 } from '@highbeam/shared';
 import { randomUUID } from 'node:crypto';
+import type { NewReport } from '../src/services/types';
 import { TEST_START_MS } from './testClock';
 
 /** Near Utrecht, in the Netherlands: covered, km/h, and no legal notice. */
@@ -61,6 +63,20 @@ export function buildUser(overrides: Partial<User> = {}): User {
     isModerator: false,
     inviteCode: 'K7M2PQ9X',
     reportCount: 0,
+    ...overrides,
+  };
+}
+
+export function buildReport(overrides: Partial<NewReport> = {}): NewReport {
+  const { type = 'fixed' } = overrides;
+  return {
+    id: randomUUID(),
+    type,
+    ...TEST_POSITION,
+    limitKmh: isCameraType(type) ? 50 : null,
+    directionDeg: null,
+    note: null,
+    seenAtMs: TEST_START_MS,
     ...overrides,
   };
 }

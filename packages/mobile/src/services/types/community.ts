@@ -31,7 +31,7 @@ export interface SessionService {
   requestResetCode(email: string): Promise<void>;
   resetPassword(input: Credentials & { code: string }): Promise<void>;
   deleteAccount(): Promise<void>;
-  refreshUser(): Promise<void>;
+  refreshUser(signal?: AbortSignal): Promise<void>;
   /** Fires after a 401 response has cleared the token. */
   onSessionExpired(listener: () => void): Unsubscribe;
 }

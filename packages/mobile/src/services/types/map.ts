@@ -3,12 +3,12 @@
 import type {
   Bounds,
   CameraDetail,
-  CameraTarget,
   LatLng,
   Place,
   RoadEvent,
   Target,
 } from '@highbeam/shared';
+import type { RouteCamera } from '../../helpers/routeCameras';
 import type { ReadonlyStore } from './store';
 
 /** Queries are synchronous, include queued reports and omit expired events. */
@@ -53,12 +53,7 @@ export interface Route {
   createdAtMs: number;
 }
 
-export interface RouteCamera {
-  camera: CameraTarget;
-  distanceFromStartM: number;
-  /** False when the camera checks only traffic going another way. */
-  checksRouteDirection: boolean;
-}
+export type { RouteCamera };
 
 export interface RoutePlan {
   route: Route;

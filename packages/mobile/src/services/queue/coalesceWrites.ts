@@ -1,0 +1,57 @@
+// Adds a write to a queue, replacing or cancelling the earlier writes that it supersedes.
+
+import type { QueuedWrite } from '../storage/schema';
+
+/** `both_directions` acts at once, so it is apart from a user's one standing problem. */
+function isBothDirections(write: QueuedWrite): boolean {
+  return write.action === 'problem' && write.problem.kind === 'both_directions';
+}
+
+function supersedesWrite(later: QueuedWrite, earlier: QueuedWrite): boolean {
+  if (later.targetId !== earlier.targetId) return false;
+  if (later.action === 'delete') return true;
+  return (
+    later.action === earlier.action &&
+    isBothDirections(later) === isBothDirections(earlier)
+  );
+}
+
+/**
+ * `unsentWriteIds` holds the writes that cannot have reached the server. Any
+ * other create may be stored there, so its edit or delete has to be sent.
+ */
+export function coalesceWrites(
+  queue: readonly QueuedWrite[],
+  write: QueuedWrite,
+  unsentWriteIds: ReadonlySet<string>
+): QueuedWrite[] {
+  const targetWrites = queue.filter(
+    ({ targetId }) => targetId === write.targetId
+  );
+  const create = targetWrites.find(earlier => earlier.action === 'create');
+  const remainingWrites = queue.filter(
+    earlier => !supersedesWrite(write, earlier)
+  );
+
+  if (create && write.action === 'create') return [...queue];
+  if (create && unsentWriteIds.has(create.id)) {
+    if (write.action === 'delete') return remainingWrites;
+    if (write.action === 'edit') {
+      const editedCreate = {
+        ...create,
+        draft: { ...create.draft, ...write.changes },
+      };
+      return queue.map(earlier =>
+        earlier === create ? editedCreate : earlier
+      );
+    }
+  }
+  if (write.action === 'edit') {
+    const earlierEdit = targetWrites.find(earlier => earlier.action === 'edit');
+    return [
+      ...remainingWrites,
+      { ...write, changes: { ...earlierEdit?.changes, ...write.changes } },
+    ];
+  }
+  return [...remainingWrites, write];
+}
