@@ -51,7 +51,7 @@ function applyMovement(
     nearbyTargets,
     input.route
   );
-  let section = advanceSection(state.section, movement, passedTargets, input);
+  let section = advanceSection(state, movement, passedTargets, input);
   if (section && isFixPrecise(state.motion.fix)) {
     section = measureSection(section, movement.to);
   }

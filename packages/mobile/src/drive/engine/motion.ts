@@ -18,6 +18,7 @@ const STATIONARY_HEADING_BASELINE_M = 50;
 const MAX_PLAUSIBLE_SPEED_MPS = 150;
 const NOMINAL_FIX_INTERVAL_MS = 1000;
 const MAX_DELIVERY_JITTER_MS = 5000;
+const MIN_SUSPENSION_DISTANCE_M = 200;
 
 export interface Motion {
   /** The last accepted fix. */
@@ -81,22 +82,32 @@ export function normalizeFix(fix: Fix): Fix {
   };
 }
 
-/** Uses the fixes' timestamps, unless the phone's clock shows that they jumped. */
-function getFixIntervalMs(
-  previous: Motion,
-  fix: Fix,
-  receivedAt: ReceiptTime
+/**
+ * Returns the time between two receipts. The phone's clock outruns the engine's
+ * after both a clock jump and a suspension, but only a suspension moves the car.
+ */
+function getReceiptIntervalMs(
+  from: ReceiptTime,
+  to: ReceiptTime,
+  movedM: number
 ): number {
-  const timestampDeltaMs = fix.t - previous.fix.t;
-  const clockDeltaMs = Math.max(
-    receivedAt.clockMs - previous.receivedAt.clockMs,
-    receivedAt.elapsedMs - previous.receivedAt.elapsedMs,
+  return Math.max(
+    to.elapsedMs - from.elapsedMs,
+    movedM >= MIN_SUSPENSION_DISTANCE_M ? to.clockMs - from.clockMs : 0,
     NOMINAL_FIX_INTERVAL_MS
   );
+}
+
+/** Uses the fixes' timestamps, unless their receipts show that they jumped. */
+function getFixIntervalMs(
+  from: Fix,
+  to: Fix,
+  receiptIntervalMs: number
+): number {
+  const intervalMs = to.t - from.t;
   const hasTimestampJumped =
-    timestampDeltaMs <= 0 ||
-    timestampDeltaMs > clockDeltaMs + MAX_DELIVERY_JITTER_MS;
-  return hasTimestampJumped ? clockDeltaMs : timestampDeltaMs;
+    intervalMs <= 0 || intervalMs > receiptIntervalMs + MAX_DELIVERY_JITTER_MS;
+  return hasTimestampJumped ? receiptIntervalMs : intervalMs;
 }
 
 function getDeviceHeadingDeg({ speedMps, headingDeg }: Fix): number | null {
@@ -139,9 +150,14 @@ export function advanceMotion(
 ): Motion {
   if (!previous) return createMotion(fix, receivedAt);
 
-  const intervalMs = getFixIntervalMs(previous, fix, receivedAt);
-  const intervalS = intervalMs / 1000;
   const movedM = getDistanceM(previous.fix, fix);
+  const receiptIntervalMs = getReceiptIntervalMs(
+    previous.receivedAt,
+    receivedAt,
+    movedM
+  );
+  const intervalMs = getFixIntervalMs(previous.fix, fix, receiptIntervalMs);
+  const intervalS = intervalMs / 1000;
   const maxMovedM =
     MAX_PLAUSIBLE_SPEED_MPS * Math.max(intervalS, 1) +
     getAccuracyM(previous.fix) +

@@ -13,7 +13,7 @@ import { isInFront } from './targetsAhead';
 
 const MAX_PASS_DISTANCE_M = 40;
 /** Within this distance, position noise cannot pass a target a second time. */
-const PASS_HYSTERESIS_M = 100;
+const PASS_HYSTERESIS_M = 150;
 
 /** The car's movement between two consecutive accepted fixes. */
 export interface Movement {

@@ -9,7 +9,7 @@ import {
   getRoadDistanceM,
   listTargetsAhead,
 } from './targetsAhead';
-import type { EngineInput } from './types';
+import type { EngineInput, EngineState } from './types';
 
 const MAX_SECTION_LENGTH_M = 20_000;
 const MAX_CHAINED_SECTION_LENGTH_M = 5000;
@@ -41,11 +41,8 @@ function getDrivenDistanceM(from: Pose, to: Pose): number {
     : getDistanceM(from.position, to.position);
 }
 
-function isOtherAverageSite(target: Target, entryCamera: Target): boolean {
-  return (
-    target.type === 'average' &&
-    getDistanceM(entryCamera, target) >= MIN_SECTION_LENGTH_M
-  );
+function isSameSite(first: Target, second: Target): boolean {
+  return getDistanceM(first, second) < MIN_SECTION_LENGTH_M;
 }
 
 function startSection(
@@ -61,7 +58,7 @@ function startSection(
 
   const rangeM = maxLengthM - afterEntryM;
   const candidates = findEnabledTargets(to.position, rangeM, input).filter(
-    target => isOtherAverageSite(target, entryCamera)
+    target => target.type === 'average' && !isSameSite(target, entryCamera)
   );
   const exits = listTargetsAhead(to, candidates, input.route, rangeM);
   if (exits.length === 0) return null;
@@ -103,16 +100,20 @@ function trackExitCamera(
   };
 }
 
+/** `previous` is the engine's state before `passedTargets` were passed. */
 export function advanceSection(
-  section: Section | null,
+  previous: EngineState,
   movement: Movement,
   passedTargets: readonly Target[],
   input: EngineInput
 ): Section | null {
-  const passedCamera = passedTargets.find(target =>
-    section
-      ? isOtherAverageSite(target, section.entryCamera)
-      : target.type === 'average'
+  const { section, recentlyPassedTargets } = previous;
+  const passedCamera = passedTargets.find(
+    target =>
+      target.type === 'average' &&
+      !recentlyPassedTargets.some(
+        other => other.type === 'average' && isSameSite(target, other)
+      )
   );
   if (!passedCamera)
     return section && trackExitCamera(section, movement, input);

@@ -33,12 +33,10 @@ export function checkSpeed(
 ): SpeedCheck | null {
   if (speedKmh === null || limit === null) return null;
   const limitKmh = getLimitKmh(limit);
-  return {
-    alert,
-    isOverLimit: speedKmh > limitKmh + toleranceKmh,
-    // `speedKmh` is rounded, so exactly 55 mph (88.5 km/h) reads as 89.
-    isWithinLimit: speedKmh <= Math.round(limitKmh),
-  };
+  // `speedKmh` is rounded, so exactly 55 mph (88.5 km/h) reads as 89.
+  const isWithinLimit = speedKmh <= Math.round(limitKmh);
+  const isOverLimit = !isWithinLimit && speedKmh > limitKmh + toleranceKmh;
+  return { alert, isOverLimit, isWithinLimit };
 }
 
 export function advanceWarning(

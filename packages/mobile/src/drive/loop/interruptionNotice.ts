@@ -6,7 +6,7 @@ import { cancelNotification, showNotification } from './platformCalls';
 import type { VoiceQueue } from './voiceQueue';
 
 const NOTIFICATION_ID = 'interruption';
-const TITLE = 'Drive mode stopped';
+const TITLE = 'Drive mode is off';
 
 const EXPLANATIONS: Record<DriveInterruption, string> = {
   leftScreen:
