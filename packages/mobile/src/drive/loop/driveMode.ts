@@ -1,20 +1,14 @@
 // Turns drive mode on and off: for the user, after a restart, and when a
 // permission that it needs is lost.
 
-import type { PermissionStatus, Unsubscribe } from '../../platform/types';
+import type { Unsubscribe } from '../../platform/types';
+import { findLocationBlocker } from '../locationBlocker';
 import type { DriveInterruption, LocationBlocker } from '../types';
 import type { DriveContext } from './context';
 import { attemptCall } from './platformCalls';
 
 /** A link or a permission dialog can start a drive just before the app is on screen. */
 const FOREGROUND_TIMEOUT_MS = 3000;
-
-function findBlocker(status: PermissionStatus): LocationBlocker | null {
-  // With location services off, iOS also reports the permission as blocked.
-  if (!status.areLocationServicesEnabled) return 'locationServicesOff';
-  if (status.location !== 'granted') return 'locationDenied';
-  return status.isLocationPrecise ? null : 'approximateLocation';
-}
 
 export function createDriveMode({ platform, services, store }: DriveContext) {
   const { lifecycle } = platform;
@@ -42,7 +36,7 @@ export function createDriveMode({ platform, services, store }: DriveContext) {
   function enforcePermissions(): void {
     if (!store.getState().isActive) return;
     const status = permissions.store.getState();
-    const blocker = findBlocker(status);
+    const blocker = findLocationBlocker(status);
     if (blocker) {
       interruptDrive(blocker);
     } else if (
@@ -57,7 +51,7 @@ export function createDriveMode({ platform, services, store }: DriveContext) {
     const status = await permissions.refreshStatus();
     const isRequestable =
       status.areLocationServicesEnabled && status.location !== 'blocked';
-    if (findBlocker(status) && isRequestable) {
+    if (findLocationBlocker(status) && isRequestable) {
       await permissions.requestPermission('location');
     }
   }
@@ -70,7 +64,7 @@ export function createDriveMode({ platform, services, store }: DriveContext) {
     await permissionCheck;
     permissionCheck = null;
 
-    const blocker = findBlocker(permissions.store.getState());
+    const blocker = findLocationBlocker(permissions.store.getState());
     if (blocker || stopCount !== initialStopCount) return blocker;
     setActive(true);
     if (!lifecycle.isForeground()) {
@@ -92,7 +86,7 @@ export function createDriveMode({ platform, services, store }: DriveContext) {
 
   /** Continues the drive during which the previous process was killed. */
   function resumeDrive(): void {
-    const blocker = findBlocker(permissions.store.getState());
+    const blocker = findLocationBlocker(permissions.store.getState());
     if (!lifecycle.isForeground()) {
       // Android can start the process with no screen, where it refuses the task.
       setActive(false);

@@ -27,8 +27,10 @@ export function buildWidgetSnapshot(
   const { readout, countryCode, isAreaLoaded } = state;
   const { units, mutedCountryCodes } = settings;
   const isMuted = mutedCountryCodes.some(code => code === countryCode);
+  // Green promises a clear road; `noGps` is the widgets' neutral colour.
+  const isUnknown = readout.status === 'green' && (!isAreaLoaded || isMuted);
   return {
-    status: readout.status,
+    status: isUnknown ? 'noGps' : readout.status,
     speedText: formatSpeed(readout.speedKmh, units),
     unitText: SPEED_UNIT_LABELS[units],
     headline: getReadoutHeadline(readout, isAreaLoaded, isMuted),
