@@ -175,8 +175,10 @@ export interface Links {
   openUrl(url: string): Promise<void>;
 }
 
+export type OperatingSystem = 'ios' | 'android';
+
 export interface Device {
-  os: 'ios' | 'android';
+  os: OperatingSystem;
   appVersion: string;
   /** The road speed unit of the phone's region setting. */
   regionSpeedUnit: SpeedUnit;

@@ -1,0 +1,12 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const repositoryRoot = path.resolve(__dirname, '../..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // npm hoists the app's dependencies to the repository root.
+  watchFolders: [
+    path.join(repositoryRoot, 'node_modules'),
+    path.join(repositoryRoot, 'packages/shared'),
+  ],
+});

@@ -1,0 +1,82 @@
+// Implements `MapHandle` on a native map, and reports its viewport.
+
+import type MapView from 'react-native-maps';
+import type { MapHandle, MapViewport } from '../../mapTypes';
+import { toCameraUpdate, toCoordinate, toViewport } from './mapConversions';
+
+type NativeMap = Pick<
+  MapView,
+  | 'animateCamera'
+  | 'setCamera'
+  | 'fitToCoordinates'
+  | 'getCamera'
+  | 'getMapBoundaries'
+>;
+type CameraCommand = (map: NativeMap) => void;
+
+export interface CameraController extends MapHandle {
+  /** Runs the deferred commands. `map` must be loaded and have a non-zero size. */
+  attachMap(map: NativeMap): void;
+  handleCameraIdle(): void;
+}
+
+export function createCameraController(
+  onViewportChange: (viewport: MapViewport) => void
+): CameraController {
+  const deferredCommands: CameraCommand[] = [];
+  let attachedMap: NativeMap | null = null;
+  let isAnimating = false;
+
+  function runCommand(command: CameraCommand): void {
+    if (attachedMap) command(attachedMap);
+    else deferredCommands.push(command);
+  }
+
+  function reportViewport(map: NativeMap): void {
+    Promise.all([map.getCamera(), map.getMapBoundaries()]).then(
+      ([camera, boundaries]) =>
+        onViewportChange(toViewport(camera, boundaries)),
+      // Both calls reject once the native view is unmounted.
+      () => {}
+    );
+  }
+
+  return {
+    attachMap(map) {
+      attachedMap = map;
+      for (const command of deferredCommands.splice(0)) command(map);
+      reportViewport(map);
+    },
+    handleCameraIdle() {
+      isAnimating = false;
+      if (attachedMap) reportViewport(attachedMap);
+    },
+    moveCamera(camera, durationMs) {
+      runCommand(map => {
+        // `animateCamera` replaces a duration of 0 with 500 ms.
+        if (durationMs === 0) {
+          map.setCamera(toCameraUpdate(camera));
+          return;
+        }
+        // While following the car, animations overlap and the map is never idle.
+        if (isAnimating) reportViewport(map);
+        isAnimating = true;
+        map.animateCamera(toCameraUpdate(camera), { duration: durationMs });
+      });
+    },
+    fitPoints(points, marginPt) {
+      // The Android SDK throws on empty bounds.
+      if (points.length === 0) return;
+      runCommand(map =>
+        map.fitToCoordinates(points.map(toCoordinate), {
+          edgePadding: {
+            top: marginPt,
+            right: marginPt,
+            bottom: marginPt,
+            left: marginPt,
+          },
+        })
+      );
+    },
+  };
+}

@@ -1,0 +1,52 @@
+// Conversions between the app's map types and those of react-native-maps.
+
+import type { LatLng } from '@highbeam/shared';
+import type {
+  BoundingBox,
+  Camera,
+  LatLng as Coordinate,
+} from 'react-native-maps';
+import type { MapCamera, MapViewport } from '../../mapTypes';
+
+export function toCoordinate({ lat, lng }: LatLng): Coordinate {
+  return { latitude: lat, longitude: lng };
+}
+
+export function toLatLng({ latitude, longitude }: Coordinate): LatLng {
+  return { lat: latitude, lng: longitude };
+}
+
+/** The native map keeps its current value for each undefined field. */
+export function toCameraUpdate({
+  center,
+  zoom,
+  headingDeg,
+}: Partial<MapCamera>): Partial<Camera> {
+  return { center: center && toCoordinate(center), zoom, heading: headingDeg };
+}
+
+export function toInitialCamera({
+  center,
+  zoom,
+  headingDeg,
+}: MapCamera): Camera {
+  return { center: toCoordinate(center), zoom, heading: headingDeg, pitch: 0 };
+}
+
+export function toViewport(
+  camera: Camera,
+  { northEast, southWest }: BoundingBox
+): MapViewport {
+  return {
+    center: toLatLng(camera.center),
+    // `zoom` is optional in the library's type because Apple Maps has none.
+    zoom: camera.zoom ?? 0,
+    headingDeg: camera.heading,
+    bounds: {
+      north: northEast.latitude,
+      east: northEast.longitude,
+      south: southWest.latitude,
+      west: southWest.longitude,
+    },
+  };
+}
