@@ -19,7 +19,7 @@ await build({
   bundle: true,
   platform: 'node',
   format: 'esm',
-  target: 'node20',
+  target: 'node20.19',
   // Workspace packages are TypeScript source, so they are bundled.
   external: Object.keys({
     ...manifest.dependencies,

@@ -8,7 +8,7 @@ import type { Logger } from '../../logger';
 import { parseTileKey, TILE_CHANNEL } from './tileChannel';
 
 const HEARTBEAT_INTERVAL_MS = 500;
-const LEASE_MS = 2000;
+export const LISTENER_LEASE_MS = 2000;
 const RECONNECT_DELAY_MS = 500;
 
 interface TileListenerOptions {
@@ -22,7 +22,7 @@ interface TileListenerOptions {
 export interface TileListener {
   /**
    * Tells whether notifications are arriving. Each heartbeat renews a lease, so
-   * a connection that stalls without closing turns this false within LEASE_MS.
+   * a connection that stalls without closing turns this false within LISTENER_LEASE_MS.
    */
   isListening(): boolean;
   stop(): Promise<void>;
@@ -44,7 +44,7 @@ export async function startTileListener({
     const sentAtMs = performance.now();
     // LISTEN is idempotent, so it also serves as the heartbeat.
     await connection.query(`listen ${TILE_CHANNEL}`);
-    leaseEndMs = sentAtMs + LEASE_MS;
+    leaseEndMs = sentAtMs + LISTENER_LEASE_MS;
   }
 
   async function openConnection(): Promise<pg.Client> {

@@ -13,7 +13,17 @@ export async function queryCameraTiles(
   prefixes: readonly string[]
 ): Promise<TileContent> {
   const rows = await database
-    .select()
+    .select({
+      id: cameras.id,
+      type: cameras.type,
+      lat: cameras.lat,
+      lng: cameras.lng,
+      countryCode: cameras.countryCode,
+      limitKmh: cameras.limitKmh,
+      directionDeg: cameras.directionDeg,
+      status: cameras.status,
+      lastConfirmedAt: cameras.lastConfirmedAt,
+    })
     .from(cameras)
     .where(
       and(
