@@ -1,0 +1,22 @@
+// A labelled on/off switch.
+
+interface SwitchProps {
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function Switch({ label, isOn, onChange }: SwitchProps) {
+  return (
+    <label className="field-row">
+      {label}
+      <input
+        className="switch"
+        type="checkbox"
+        role="switch"
+        checked={isOn}
+        onChange={event => onChange(event.target.checked)}
+      />
+    </label>
+  );
+}

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <meta name="color-scheme" content="light dark" />
+    <link rel="icon" href="data:," />
+    <title>Highbeam</title>
+  </head>
+  <body>
+    <div id="app"></div>
+    <div id="system"></div>
+    <script type="module" src="./phone/main.tsx"></script>
+  </body>
+</html>

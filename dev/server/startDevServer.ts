@@ -1,0 +1,95 @@
+// Prepares a region's database, then starts the API server and Vite in front of it.
+
+import path from 'node:path';
+import { createServer, mergeConfig } from 'vite';
+import { readSettings } from '../../packages/server/src/config/settings';
+import { migrateDatabase } from '../../packages/server/src/db/migrate';
+import { importRegion } from '../../packages/server/src/services/region/importRegion';
+import { startServer } from '../../packages/server/src/startServer';
+import { ensureDatabase, ensureDevelopmentDatabase } from '../database';
+import { createViteConfig } from '../preview/viteConfig';
+import { loadRegion } from '../region/loadRegion';
+import { seedDatabase } from '../seed/seedDatabase';
+import { createBackendPlugin } from './backendPlugin';
+import { createInbox } from './inbox';
+import { CACHE_DIRECTORY } from './paths';
+import { createPreviewRegion } from './previewRegion';
+import { DEFAULT_REGION_ID, getRegionId } from './regionId';
+
+interface DevServerOptions {
+  filePath: string;
+  isSeeded: boolean;
+  onStatus(message: string): void;
+}
+
+export interface DevServer {
+  urls: string[];
+  close(): Promise<void>;
+}
+
+export async function startDevServer({
+  filePath,
+  isSeeded,
+  onStatus,
+}: DevServerOptions): Promise<DevServer> {
+  // Loading comes first, so that an invalid file leaves no database behind.
+  const region = await loadRegion(filePath);
+  const id = getRegionId(filePath, isSeeded);
+  const regionDir = path.join(CACHE_DIRECTORY, 'regions', id);
+  const databaseUrl =
+    id === DEFAULT_REGION_ID
+      ? await ensureDevelopmentDatabase()
+      : await ensureDatabase(`highbeam_dev_${id}`);
+  const settings = readSettings({
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    REGION_DIR: process.env.VALHALLA_URL ? undefined : regionDir,
+  });
+
+  onStatus(`Preparing ${region.name}…`);
+  await migrateDatabase(databaseUrl);
+  const { routingUnavailableReason } = await importRegion({
+    filePath,
+    databaseUrl,
+    regionDir: settings.regionDir,
+    skipIfUnchanged: true,
+  });
+  if (routingUnavailableReason) onStatus(routingUnavailableReason);
+
+  const inbox = createInbox();
+  const apiServer = await startServer({
+    settings: { ...settings, host: '127.0.0.1', port: 0 },
+    mailer: inbox,
+  });
+  if (isSeeded) await seedDatabase(apiServer.context, region);
+
+  const backendPlugin = createBackendPlugin({
+    apiUrl: apiServer.url,
+    region: createPreviewRegion(region, { id, isSeeded }),
+    baseMap: region.baseMap,
+    inbox,
+  });
+  const viteServer = await createServer(
+    mergeConfig(createViteConfig(), {
+      plugins: [backendPlugin],
+      server: {
+        host: settings.host,
+        port: settings.port,
+        // Only the default port falls back to the next free one.
+        strictPort: Boolean(process.env.PORT),
+        warmup: { clientFiles: ['./phone/main.tsx', './simulator/main.tsx'] },
+      },
+    })
+  );
+  await viteServer.listen();
+
+  const { local, network } = viteServer.resolvedUrls!;
+  return {
+    urls: [...local, ...network],
+    async close() {
+      await viteServer.close();
+      await apiServer.close();
+    },
+  };
+}
