@@ -13,6 +13,8 @@ export const RESET_CODE_LENGTH = 6;
 export const RESET_CODE_LIFETIME_MINUTES = 10;
 
 const MAX_EMAIL_LENGTH = 254;
+// These reorder letters on screen, which would let a nickname pose as another.
+const BIDI_OVERRIDE_PATTERN = /[\u202d\u202e]/;
 
 function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
@@ -68,7 +70,10 @@ export const nicknameSchema = z
   .string('Enter a nickname.')
   .normalize('NFC')
   .overwrite(collapseWhitespace)
-  .refine(isPrintable, 'Your nickname has a character that can’t be used.')
+  .refine(
+    nickname => isPrintable(nickname) && !BIDI_OVERRIDE_PATTERN.test(nickname),
+    'Your nickname has a character that can’t be used.'
+  )
   .refine(
     nickname =>
       countCharacters(nickname) >= MIN_NICKNAME_LENGTH &&

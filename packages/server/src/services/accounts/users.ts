@@ -35,6 +35,10 @@ export async function findUserByEmail(
   return user;
 }
 
+/**
+ * FOR UPDATE would also block the foreign key check that another user's vote
+ * makes on this user's report, against the lock order.
+ */
 export async function lockUser(
   transaction: Transaction,
   condition: SQL
@@ -43,7 +47,7 @@ export async function lockUser(
     .select()
     .from(users)
     .where(condition)
-    .for('update');
+    .for('no key update');
   return user;
 }
 
