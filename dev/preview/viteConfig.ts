@@ -20,8 +20,6 @@ export function createViteConfig(): InlineConfig {
     root: import.meta.dirname,
     cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
     appType: 'mpa',
-    logLevel: 'warn',
-    clearScreen: false,
     plugins: [react()],
     define,
     resolve: {

@@ -1,7 +1,7 @@
 // Prepares a region's database, then starts the API server and Vite in front of it.
 
 import path from 'node:path';
-import { createServer, mergeConfig } from 'vite';
+import { createLogger, createServer, mergeConfig, type Logger } from 'vite';
 import { readSettings } from '../../packages/server/src/config/settings';
 import { migrateDatabase } from '../../packages/server/src/db/migrate';
 import { importRegion } from '../../packages/server/src/services/region/importRegion';
@@ -25,6 +25,17 @@ interface DevServerOptions {
 export interface DevServer {
   urls: string[];
   close(): Promise<void>;
+}
+
+/** Omits the proxy error that closing a page with an open WebSocket causes. */
+function createViteLogger(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/ws proxy.*(ECONNRESET|EPIPE|other party)/s.test(message))
+      logError(message, options);
+  };
+  return logger;
 }
 
 export async function startDevServer({
@@ -72,6 +83,7 @@ export async function startDevServer({
   });
   const viteServer = await createServer(
     mergeConfig(createViteConfig(), {
+      customLogger: createViteLogger(),
       plugins: [backendPlugin],
       server: {
         host: settings.host,

@@ -9,6 +9,7 @@ import type {
   PermissionStatus,
   Platform,
 } from '../../../packages/mobile/src/platform/types';
+import type { Destination } from '../../../packages/mobile/src/services/types';
 import type { PreviewRegion } from '../../server/devResources';
 import {
   createDrivePlayer,
@@ -40,6 +41,8 @@ export interface SimulatedPhone {
   platform: BrowserPlatform;
   runtime: Promise<Runtime>;
   setPermissions(changes: Partial<PermissionStatus>): Promise<void>;
+  /** Makes a route from the car the app's active route. Rejects with `ApiError`. */
+  startRoute(destination: Destination): Promise<void>;
   /** Loads the app's active route into the player. */
   loadActiveRoute(): Promise<void>;
   /** Runs timers as fast as the app and the server keep up, until `isDone`. */
@@ -116,6 +119,15 @@ export function startPhone(region: PreviewRegion): SimulatedPhone {
       if (screen === 'app') {
         await (await runtime).services.permissions.refreshStatus();
       }
+    },
+    async startRoute(destination) {
+      const { routes } = (await runtime).services;
+      const { position, headingDeg } = player.store.getState();
+      const plan = await routes.planRoute(
+        { ...position, headingDeg },
+        destination
+      );
+      routes.setActiveRoute(plan.route);
     },
     async loadActiveRoute() {
       const { activeRoute } = (await runtime).services.routes.store.getState();

@@ -41,17 +41,11 @@ export async function playFirstAlert({
 
 /** Starts the app's route for a drive that needs one. Rejects with `ApiError`. */
 export async function startDriveRoute(
-  { runtime }: RunningPhone,
-  { destination, points }: SimulatorDrive
+  { phone, runtime }: RunningPhone,
+  { destination }: SimulatorDrive
 ): Promise<void> {
   if (!destination) return;
-  const { routes } = runtime.services;
   const { lat, lng, name } = destination;
-  const { route } = await routes.planRoute(points[0], {
-    lat,
-    lng,
-    label: name,
-  });
-  routes.setActiveRoute(route);
+  await phone.startRoute({ lat, lng, label: name });
   await runtime.drive.startDrive();
 }

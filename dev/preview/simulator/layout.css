@@ -124,6 +124,7 @@ body {
 }
 
 .phone-toolbar {
+  position: relative;
   display: flex;
   justify-self: center;
   padding: 4px;
@@ -153,7 +154,7 @@ body {
 
 .speech-caption {
   position: absolute;
-  top: 8px;
+  top: 22px;
   right: 16px;
   left: 16px;
   display: flex;
