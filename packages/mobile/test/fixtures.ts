@@ -10,7 +10,7 @@ import {
   type User,
 } from '@highbeam/shared';
 import { randomUUID } from 'node:crypto';
-import type { NewReport } from '../src/services/types';
+import type { NewReport, Route } from '../src/services/types';
 import { TEST_START_MS } from './testClock';
 
 /** Near Utrecht, in the Netherlands: covered, km/h, and no legal notice. */
@@ -78,5 +78,16 @@ export function buildReport(overrides: Partial<NewReport> = {}): NewReport {
     note: null,
     seenAtMs: TEST_START_MS,
     ...overrides,
+  };
+}
+
+export function buildRoute(points: LatLng[]): Route {
+  return {
+    destination: { ...points[points.length - 1], label: 'Destination' },
+    points,
+    distanceM: 1000,
+    durationS: 60,
+    cameraIds: [],
+    createdAtMs: TEST_START_MS,
   };
 }

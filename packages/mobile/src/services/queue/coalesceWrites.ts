@@ -2,18 +2,14 @@
 
 import type { QueuedWrite } from '../storage/schema';
 
-/** `both_directions` acts at once, so it is apart from a user's one standing problem. */
-function isBothDirections(write: QueuedWrite): boolean {
-  return write.action === 'problem' && write.problem.kind === 'both_directions';
-}
-
 function supersedesWrite(later: QueuedWrite, earlier: QueuedWrite): boolean {
   if (later.targetId !== earlier.targetId) return false;
   if (later.action === 'delete') return true;
-  return (
-    later.action === earlier.action &&
-    isBothDirections(later) === isBothDirections(earlier)
-  );
+  // Each kind of problem has its own effect, such as a down-vote.
+  if (later.action === 'problem' && earlier.action === 'problem') {
+    return later.problem.kind === earlier.problem.kind;
+  }
+  return later.action === earlier.action;
 }
 
 /**

@@ -36,7 +36,7 @@ export function listTilesInCircle(center: LatLng, radiusM: number): string[] {
 }
 
 function countCells(min: number, max: number, cellSize: number): number {
-  return Math.floor(max / cellSize) - Math.floor(min / cellSize) + 1;
+  return Math.max(1, Math.ceil(max / cellSize) - Math.floor(min / cellSize));
 }
 
 /** Takes constant time, so `bounds` may cover the world. */
