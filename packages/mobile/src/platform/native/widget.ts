@@ -90,9 +90,6 @@ export function createWidget(
     lastReloaded = null;
   }
 
-  // A process that was killed in drive mode leaves its snapshot behind.
-  clearSnapshot();
-
   return {
     publishSnapshot(snapshot) {
       if (!snapshot) clearSnapshot();
