@@ -9,6 +9,8 @@ export const DEFAULT_VOICE_LANGUAGE_TAG = 'en-US';
 const ENGLISH_VOICE_LANGUAGE_TAGS = ['en-AU', 'en-GB', 'en-IE', 'en-ZA'];
 
 export function getRegionSpeedUnit(regionCode: string): SpeedUnit {
+  // country-coder has no unit for GB, because its overseas territories differ.
+  if (regionCode === 'GB') return 'mph';
   return roadSpeedUnit(regionCode) === 'mph' ? 'mph' : 'kmh';
 }
 
