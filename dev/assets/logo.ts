@@ -1,12 +1,10 @@
 // The Highbeam logo, the dashboard's high-beam symbol, as SVG and as an Android vector.
 
-const LOGO_SIZE = 24;
-const LAMP_PATH =
-  'M13,6 C18,6 21.5,8.6 21.5,12 C21.5,15.4 18,18 13,18 C11.7,14.2 11.7,9.8 13,6 Z';
-const BEAMS_PATH =
-  'M2.5,6.75 H8.5 M2.5,10.25 H8.5 M2.5,13.75 H8.5 M2.5,17.25 H8.5';
-const LOGO_PATH = `${LAMP_PATH} ${BEAMS_PATH}`;
-const STROKE_WIDTH = 1.9;
+import {
+  LOGO_PATH,
+  LOGO_SIZE,
+  LOGO_STROKE_WIDTH,
+} from '../../packages/mobile/src/theme/logo';
 
 interface LogoOptions {
   /** Width and height of the image, in pixels or dp. */
@@ -18,7 +16,7 @@ interface LogoOptions {
 export function buildLogoSvg({ size, margin }: LogoOptions): string {
   const viewportSize = LOGO_SIZE + 2 * margin;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${viewportSize} ${viewportSize}">
-  <path transform="translate(${margin} ${margin})" d="${LOGO_PATH}" fill="none" stroke="#FFFFFF" stroke-width="${STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"/>
+  <path transform="translate(${margin} ${margin})" d="${LOGO_PATH}" fill="none" stroke="#FFFFFF" stroke-width="${LOGO_STROKE_WIDTH}" stroke-linecap="round" stroke-linejoin="round"/>
 </svg>
 `;
 }
@@ -37,7 +35,7 @@ export function buildLogoVectorDrawable({ size, margin }: LogoOptions): string {
             android:strokeColor="#FFFFFF"
             android:strokeLineCap="round"
             android:strokeLineJoin="round"
-            android:strokeWidth="${STROKE_WIDTH}" />
+            android:strokeWidth="${LOGO_STROKE_WIDTH}" />
     </group>
 </vector>
 `;

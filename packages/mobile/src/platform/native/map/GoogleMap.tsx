@@ -94,7 +94,9 @@ export function GoogleMap({
     >
       {routeLine && <RouteLine {...routeLine} />}
       {markerElements}
-      {userMarker && <ImageMarker {...userMarker} />}
+      {userMarker && (
+        <ImageMarker {...userMarker} onPress={handleMarkerPress} />
+      )}
     </MapView>
   );
 }

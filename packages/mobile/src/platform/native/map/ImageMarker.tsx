@@ -10,7 +10,7 @@ import { toCoordinate } from './mapConversions';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 interface ImageMarkerProps extends MapMarker {
-  onPress?: (markerId: string) => void;
+  onPress: (markerId: string) => void;
 }
 
 export const ImageMarker = memo(function ImageMarker({
@@ -25,7 +25,7 @@ export const ImageMarker = memo(function ImageMarker({
 
   function handlePress() {
     markerRef.current?.hideCallout();
-    onPress?.(marker.id);
+    onPress(marker.id);
   }
 
   return (
