@@ -28,13 +28,16 @@ import {
   validateInput,
 } from './validation';
 
+// Strict, so that a misspelt setting does not silently become its default.
 const settingsSchema = z
-  .object({
+  .strictObject({
     units: z.enum(SPEED_UNITS),
     alertDistanceM: z.number().positive().max(NEARBY_RADIUS_M),
     toleranceKmh: z.number().min(0).max(MAX_TOLERANCE_KMH),
     categories: z.array(z.enum(REPORT_TYPES)),
     earlierAtSpeed: z.boolean(),
+    voice: z.boolean(),
+    driveMode: z.boolean(),
     mutedCountryCodes: z.array(z.enum(RESTRICTED_COUNTRY_CODES)),
   })
   .partial();
@@ -110,6 +113,6 @@ export function parseScenario(
     fixes,
     targets: indexTargets(targets),
     route,
-    settings: settings ?? {},
+    settings: { ...settings, driveMode: true },
   };
 }
