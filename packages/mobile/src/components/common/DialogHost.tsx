@@ -76,7 +76,7 @@ export function DialogHost({ children }: PropsWithChildren) {
                   ))}
                   <Button
                     label={dialog.dismissLabel ?? 'Cancel'}
-                    variant="plain"
+                    variant={dialog.actions.length > 0 ? 'plain' : 'primary'}
                     onPress={() => closeDialog(null)}
                   />
                 </View>

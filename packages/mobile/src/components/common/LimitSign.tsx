@@ -67,6 +67,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: fixedColors.white,
+    // A white rim keeps the ring visible on a red or dark background.
+    boxShadow: `0 0 0 2px ${fixedColors.white}`,
   },
   text: { color: fixedColors.ink, fontWeight: '700', letterSpacing: -0.3 },
 });

@@ -46,5 +46,5 @@ export function PressableSurface({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: 0.55 },
 });

@@ -53,7 +53,17 @@ export function Screen({ title, footer, children }: ScreenProps) {
           </View>
         )}
         <View style={styles.fill}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              title !== undefined && styles.dividedFooter,
+              { borderColor: colors.separator },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -95,6 +105,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingTop: spacing.sm,
   },
+  dividedFooter: { borderTopWidth: StyleSheet.hairlineWidth },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

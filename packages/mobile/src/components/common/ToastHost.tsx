@@ -43,9 +43,9 @@ export function ToastHost() {
         { top: insets.top + HEADER_CLEARANCE },
       ]}
     >
-      <Surface role="status" color="text" isRaised style={styles.toast}>
-        <Icon icon={tone ? TONE_ICONS[tone] : InfoIcon} color="page" />
-        <AppText variant="label" color="page" style={styles.message}>
+      <Surface role="status" color="toast" isRaised style={styles.toast}>
+        <Icon icon={tone ? TONE_ICONS[tone] : InfoIcon} color="white" />
+        <AppText variant="label" color="white" style={styles.message}>
           {message}
         </AppText>
         {action && (

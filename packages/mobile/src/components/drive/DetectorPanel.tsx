@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   },
   handle: { width: 72, height: 4, borderRadius: radii.round },
   readouts: { gap: spacing.sm },
-  instruments: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  instruments: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   speed: {
     minWidth: sizes.drivingControl + spacing.lg,
     minHeight: sizes.drivingControl,

@@ -62,7 +62,8 @@ export function PromptCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexShrink: 1, borderRadius: radii.xl },
+  // The automatic margin keeps the card at the top, clear of the car.
+  card: { flexShrink: 1, marginBottom: 'auto', borderRadius: radii.xl },
   content: { gap: spacing.sm, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1, paddingLeft: spacing.xs },

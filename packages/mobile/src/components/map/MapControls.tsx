@@ -1,7 +1,7 @@
 // What floats above the detector panel: one card at a time, otherwise the buttons.
 
 import type { LatLng } from '@highbeam/shared';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useOpenReport } from '../../hooks/useOpenReport';
@@ -11,6 +11,9 @@ import { LocateFixedIcon, PlusIcon } from '../common/icons';
 import { RoundButton } from '../common/RoundButton';
 import { DrivePrompts } from '../drive/DrivePrompts';
 import { QuickReportCard, type Sighting } from '../drive/QuickReportCard';
+
+/** A two-tap report that gets no second tap closes, to uncover the map. */
+const QUICK_REPORT_TIMEOUT_MS = 30_000;
 
 interface MapControlsProps {
   isFollowing: boolean;
@@ -29,6 +32,14 @@ export function MapControls({
   const openReport = useOpenReport();
   const isDriving = useDriveState(state => state.isActive);
   const [sighting, setSighting] = useState<Sighting | null>(null);
+
+  useEffect(() => {
+    if (!sighting) return;
+    return platform.clock.setTimeout(
+      () => setSighting(null),
+      QUICK_REPORT_TIMEOUT_MS
+    );
+  }, [platform, sighting]);
 
   function beginReport() {
     const { position } = drive.store.getState();

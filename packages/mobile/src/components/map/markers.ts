@@ -5,7 +5,13 @@ import type { UserPosition } from '../../drive/types';
 import { REPORT_TYPE_LABELS } from '../../helpers/format';
 import type { MapMarker } from '../../platform/mapTypes';
 
-export const MARKER_Z_INDEX = { direction: 1, pin: 2, destination: 3, user: 4 };
+export const MARKER_Z_INDEX = {
+  userDot: 0,
+  direction: 1,
+  pin: 2,
+  destination: 3,
+  userArrow: 4,
+};
 const PENDING_OPACITY = 0.55;
 
 export interface PinSource extends LatLng {
@@ -70,7 +76,9 @@ export function createUserMarker({
     lng,
     image: headingDeg === null ? 'user_dot' : 'user_arrow',
     opacity: 1,
-    zIndex: MARKER_Z_INDEX.user,
+    // A parked user's dot lies under the pins, so a report made there stays visible.
+    zIndex:
+      headingDeg === null ? MARKER_Z_INDEX.userDot : MARKER_Z_INDEX.userArrow,
     rotationDeg: headingDeg ?? 0,
   };
 }

@@ -12,7 +12,6 @@ import { RouteEndpoints } from './RouteEndpoints';
 interface RoutePlaceholderProps {
   destinationLabel: string;
   error: Error | null;
-  onRetry: () => void;
 }
 
 function explainFailure(error: Error, isOnline: boolean): string {
@@ -26,7 +25,6 @@ function explainFailure(error: Error, isOnline: boolean): string {
 export function RoutePlaceholder({
   destinationLabel,
   error,
-  onRetry,
 }: RoutePlaceholderProps) {
   const locationProblem = useLocationProblem();
   const hasPosition = useDriveState(state => state.position !== null);
@@ -39,7 +37,6 @@ export function RoutePlaceholder({
           icon={RouteIcon}
           title={ROUTE_UNAVAILABLE_MESSAGE}
           message={explainFailure(error, isOnline)}
-          action={{ label: 'Try again', onPress: onRetry }}
         />
       );
     if (locationProblem)

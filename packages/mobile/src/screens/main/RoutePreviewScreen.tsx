@@ -61,17 +61,20 @@ export function RoutePreviewScreen({
           <RoutePlaceholder
             destinationLabel={destination.label}
             error={error}
-            onRetry={refetch}
           />
         )}
         <View style={styles.footer}>
           <HandoffRow destination={destination}>
-            <Button
-              icon={NavigationIcon}
-              label="Start"
-              isDisabled={!plan}
-              onPress={startRoute}
-            />
+            {error ? (
+              <Button label="Try again" onPress={refetch} />
+            ) : (
+              <Button
+                icon={NavigationIcon}
+                label="Start"
+                isDisabled={!plan}
+                onPress={startRoute}
+              />
+            )}
           </HandoffRow>
         </View>
       </Surface>

@@ -20,15 +20,16 @@ import { useDriveState } from '../../hooks/useStores';
 import { radii, spacing } from '../../theme/theme';
 import type { ScreenProps } from '../types';
 
-/** Three digits at this share of the screen's shorter side fill the dial. */
-const SPEED_FONT_SHARE = 0.42;
+/** Three digits at this share of the dial's shorter side fill its width. */
+const SPEED_FONT_SHARE = 0.4;
 
 export function SpeedometerScreen({ navigation }: ScreenProps<'Speedometer'>) {
   const { width, height } = useWindowDimensions();
   const isSpeeding = useDriveState(state => state.readout.status === 'red');
   const [isHeadUp, setIsHeadUp] = useState(false);
   const isLandscape = width > height;
-  const speedFontSize = Math.min(width, height) * SPEED_FONT_SHARE;
+  const dialWidth = isLandscape ? width / 2 : width;
+  const speedFontSize = Math.min(dialWidth, height) * SPEED_FONT_SHARE;
   const signSize = speedFontSize * (isLandscape ? 0.6 : 0.7);
 
   if (isHeadUp)
@@ -100,10 +101,10 @@ const styles = StyleSheet.create({
   prompts: {
     position: 'absolute',
     inset: spacing.sm,
-    justifyContent: 'flex-end',
+
     pointerEvents: 'box-none',
   },
-  details: { justifyContent: 'space-between', gap: spacing.md },
+  details: { minWidth: 244, justifyContent: 'space-between', gap: spacing.md },
   cards: { gap: spacing.sm },
   controls: { flexDirection: 'row', gap: spacing.md },
 });
