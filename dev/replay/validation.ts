@@ -25,6 +25,7 @@ export const fixesSchema = z
   .min(1, 'expected at least one fix');
 
 export function parseJson(text: string): unknown {
+  if (text.trim() === '') throw new ReplayInputError('the file is empty');
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -51,7 +51,8 @@ describe('parseRecording', () => {
   });
 
   it.each([
-    ['invalid JSON', ''],
+    ['the file is empty', '\n'],
+    ['invalid JSON', 't,lat,lng'],
     ['invalid XML', buildGpx().slice(0, -20)],
     ['trkpt: expected a GPX track', '<gpx><wpt lat="1" lon="2"/></gpx>'],
     [

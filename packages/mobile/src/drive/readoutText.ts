@@ -16,7 +16,10 @@ export function getReadoutHeadline(
   if (isMuted) return 'Camera alerts muted';
   if (readout.section) return 'Average speed check';
   if (!isAreaLoaded) return 'No saved data here';
-  return readout.nearbyCameraCount > 0
-    ? 'No cameras ahead'
-    : 'No cameras nearby';
+  const { nearbyCameraCount, hasHeading } = readout;
+  if (nearbyCameraCount === 0) return 'No cameras nearby';
+  if (hasHeading) return 'No cameras ahead';
+  return nearbyCameraCount === 1
+    ? '1 camera nearby'
+    : `${nearbyCameraCount} cameras nearby`;
 }

@@ -43,7 +43,12 @@ export interface DriveReadout {
   status: DriveStatus;
   /** Null when unknown, stale, estimated or less accurate than 30 m. */
   speedKmh: number | null;
-  /** The nearest target that applies, else the nearest camera ahead. */
+  /** Until the car has a heading, nothing is known to be ahead. */
+  hasHeading: boolean;
+  /**
+   * The camera whose limit is exceeded, else the nearest target that applies,
+   * else the nearest camera ahead.
+   */
   targetAhead: TargetAhead | null;
   /** The lowest limit among the cameras that apply and the current section. */
   activeLimit: SignedLimit | null;

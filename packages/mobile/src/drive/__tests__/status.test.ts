@@ -55,6 +55,12 @@ describe('with the phone locked', () => {
 });
 
 describe('widget headline', () => {
+  it('counts the nearby cameras until the car has a heading', async () => {
+    const { platform, playFixes } = await launchDrive();
+    await playFixes(driveNorth(-300, { speedKmh: 0, durationS: 2 }));
+    expect(platform.widget.snapshots.at(-1).headline).toBe('1 camera nearby');
+  });
+
   it.each([
     ['No cameras nearby', 'green', 5000, true],
     ['No cameras ahead', 'green', 500, true],

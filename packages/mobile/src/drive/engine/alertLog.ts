@@ -46,7 +46,7 @@ export function updateAlertLog(
   return { entries: hasChanged ? entries : log.entries, peakAlertDistanceM };
 }
 
-/** Adds an entry for a target and removes the entries that have expired. */
+/** Sets the entry for a target and removes the entries that have expired. */
 export function recordAlert(
   log: AlertLog,
   { id, lat, lng }: LatLng & { id: string },
@@ -55,7 +55,9 @@ export function recordAlert(
   return {
     ...log,
     entries: [
-      ...log.entries.filter(entry => isEntryActive(entry, nowMs)),
+      ...log.entries.filter(
+        entry => entry.targetId !== id && isEntryActive(entry, nowMs)
+      ),
       { targetId: id, lat, lng, firedAtMs: nowMs, hasLeftRange: false },
     ],
   };

@@ -18,6 +18,8 @@ const MAX_LEAD_SPEED_MPS = 300 / KMH_PER_MPS;
 export interface Assessment {
   pose: Pose | null;
   nearbyTargets: Target[];
+  /** The nearby targets that are not ignored. */
+  candidateTargets: Target[];
   alertDistanceM: number;
   /** Nearest first. */
   applicableTargets: TargetAhead[];
@@ -73,11 +75,14 @@ export function assessSituation(
   state: EngineState,
   pose: Pose | null,
   nearbyTargets: Target[],
-  { settings, route }: EngineInput
+  { settings, route, ignoredTargetIds }: EngineInput
 ): Assessment {
   const alertDistanceM = getAlertDistanceM(settings, state.motion);
+  const candidateTargets = nearbyTargets.filter(
+    ({ id }) => !ignoredTargetIds?.includes(id)
+  );
   const targetsInRange = pose
-    ? listTargetsAhead(pose, nearbyTargets, route, alertDistanceM)
+    ? listTargetsAhead(pose, candidateTargets, route, alertDistanceM)
     : [];
   const applicableTargets = targetsInRange.map(({ target, distanceM }) => ({
     target,
@@ -91,6 +96,7 @@ export function assessSituation(
   return {
     pose,
     nearbyTargets,
+    candidateTargets,
     alertDistanceM,
     applicableTargets,
     limitingCamera,

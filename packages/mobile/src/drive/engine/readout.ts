@@ -20,14 +20,16 @@ function getStatus(state: EngineState, assessment: Assessment): DriveStatus {
 }
 
 function findTargetAhead(
-  { applicableTargets, nearbyTargets, pose }: Assessment,
+  assessment: Assessment,
   route: EngineRoute | null
 ): TargetAhead | null {
+  const { applicableTargets, candidateTargets, pose } = assessment;
+  if (assessment.speedCheck?.isOverLimit) return assessment.limitingCamera;
   if (applicableTargets.length > 0) return applicableTargets[0];
   if (!pose) return null;
   const nextCamera = listTargetsAhead(
     pose,
-    nearbyTargets,
+    candidateTargets,
     route,
     NEARBY_RADIUS_M
   ).find(({ target }) => target.kind === 'camera');
@@ -76,6 +78,7 @@ export function buildReadout(
   return {
     status: getStatus(state, assessment),
     speedKmh: assessment.speedKmh,
+    hasHeading: pose !== null && pose.position.headingDeg !== null,
     targetAhead: findTargetAhead(assessment, route),
     activeLimit: getLowerLimit(limitingCamera?.limit ?? null, sectionLimit),
     alertDistanceM: assessment.alertDistanceM,

@@ -24,6 +24,8 @@ export interface EngineInput {
   settings: Settings;
   targets: TargetSource;
   route: EngineRoute | null;
+  /** Targets that count as nearby but never as ahead. */
+  ignoredTargetIds?: readonly string[];
 }
 
 export interface AlertLog {

@@ -17,6 +17,7 @@ export function createDriveStore(alertDistanceM: number): StoreApi<DriveState> {
     readout: {
       status: 'noGps',
       speedKmh: null,
+      hasHeading: false,
       targetAhead: null,
       activeLimit: null,
       alertDistanceM,

@@ -1,49 +1,43 @@
 // Holds the engine's state, supplies its inputs and stores its alert log.
 
 import type { Fix } from '../../platform/types';
-import type { OwnReport } from '../../services/types';
 import { advanceEngine, createEngineState } from '../engine/advanceEngine';
 import {
   recordAlert,
   REPEAT_INTERVAL_MS,
   wasRecentlyAnnounced,
 } from '../engine/alertLog';
-import type { AlertLog, EngineStep } from '../engine/types';
+import type { EngineStep } from '../engine/types';
 import { createActiveRouteCache } from './activeRoute';
 import type { DriveContext } from './context';
 import { attemptCall } from './platformCalls';
-
-/** Logs the driver's new reports as announced, so the repeat rule silences them. */
-function recordOwnReports(
-  alertLog: AlertLog,
-  reports: readonly OwnReport[],
-  nowMs: number
-): AlertLog {
-  return reports
-    .filter(
-      report =>
-        nowMs - report.createdAtMs < REPEAT_INTERVAL_MS &&
-        !wasRecentlyAnnounced(alertLog, report.id, nowMs)
-    )
-    .reduce((log, report) => recordAlert(log, report, nowMs), alertLog);
-}
 
 export function createEngineRunner(context: DriveContext) {
   const { platform, services, store } = context;
   const activeRoute = createActiveRouteCache(context);
   let state = createEngineState(services.alertLog.getEntries());
-  let recordedReports: readonly OwnReport[] = [];
+  /** The driver's own new reports, until the repeat rule would announce them. */
+  let ignoredTargetIds: string[] = [];
+
+  function updateIgnoredTargets(nowMs: number): void {
+    ignoredTargetIds = ignoredTargetIds.filter(id =>
+      wasRecentlyAnnounced(state.alertLog, id, nowMs)
+    );
+    for (const report of services.contributions.store.getState().reports) {
+      const isNew = Math.abs(nowMs - report.createdAtMs) < REPEAT_INTERVAL_MS;
+      if (!isNew || ignoredTargetIds.includes(report.id)) continue;
+      ignoredTargetIds.push(report.id);
+      state = {
+        ...state,
+        alertLog: recordAlert(state.alertLog, report, nowMs),
+      };
+    }
+  }
 
   function runStep(fix: Fix | null): EngineStep {
     const nowMs = platform.clock.now();
     const savedEntries = state.alertLog.entries;
-    const { reports } = services.contributions.store.getState();
-    if (reports !== recordedReports) {
-      recordedReports = reports;
-      const alertLog = recordOwnReports(state.alertLog, reports, nowMs);
-      state = { ...state, alertLog };
-    }
-
+    updateIgnoredTargets(nowMs);
     const step = advanceEngine(state, {
       nowMs,
       fix,
@@ -53,6 +47,7 @@ export function createEngineRunner(context: DriveContext) {
       },
       targets: services.targets,
       route: activeRoute.getEngineRoute(nowMs),
+      ignoredTargetIds,
     });
     state = step.state;
 

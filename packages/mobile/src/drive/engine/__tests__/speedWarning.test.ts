@@ -1,6 +1,7 @@
 import { KMH_PER_MPH } from '@highbeam/shared';
 import {
   buildCameraTarget,
+  buildEventTarget,
   buildFixes,
   driveNorth,
   getPoint,
@@ -93,6 +94,13 @@ describe('speed warning', () => {
     );
     expect(readouts[0].activeLimit.value).toBe(30);
     expect(alerts.at(-1)).toMatchObject({ kind: 'speeding', id: 'lower' });
+  });
+
+  it('shows the camera, not a nearer event, while over its limit', () => {
+    const hazard = buildEventTarget(getPoint(0, -200));
+    const fixes = driveNorth(-300, { speedKmh: 70, durationS: 1 });
+    const { readouts } = runScenario([camera, hazard], fixes);
+    expect(readouts[0].targetAhead.target).toBe(camera);
   });
 
   it('sounds at once for the next camera', () => {
