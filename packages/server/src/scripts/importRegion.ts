@@ -46,7 +46,7 @@ function createProgressDisplay() {
 
 function describeResult(result: ImportResult, regionDir: string | null) {
   if (result.isSkipped) return 'This file is already imported.';
-  const summary = `Imported ${result.placeCount.toLocaleString('en')} places.`;
+  const summary = `Places imported: ${result.placeCount.toLocaleString('en')}.`;
   const skipReason = regionDir
     ? result.routingUnavailableReason
     : 'REGION_DIR is not set.';

@@ -83,19 +83,20 @@ async function replaceRegion(
     return reportProgress;
   }
 
-  const features = createDiskList<LocatedFeature>();
+  const buffer = createDiskList<LocatedFeature>();
   try {
-    const { localities, featureCount } = await scanExtract(
+    const { features, maxFeatureCount, localities } = await scanExtract(
       filePath,
-      features,
+      buffer,
       startPhase('read')
     );
     const reportLoadProgress = startPhase('places');
     await stageRecords(
       session,
-      buildPlaceRecords(features.readItems(), localities),
-      recordCount => reportLoadProgress(recordCount / (featureCount || 1))
+      buildPlaceRecords(features, localities),
+      recordCount => reportLoadProgress(recordCount / (maxFeatureCount || 1))
     );
+    reportLoadProgress(1);
     await buildStagedTables(session, startPhase('index'));
     const tileDirectory =
       regionDir &&
@@ -107,7 +108,7 @@ async function replaceRegion(
     });
     if (tileDirectory) await activateTileDirectory(tileDirectory);
   } finally {
-    features.close();
+    buffer.close();
     if (regionDir) await removeInactiveTileDirectories(regionDir);
   }
 }

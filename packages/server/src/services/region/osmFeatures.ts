@@ -13,15 +13,21 @@ export interface Feature {
   aliases?: string[];
   /** The typical extent of a settlement or district. */
   radiusM?: number;
+  /** True for a peak, lake or hut: a destination only if a road passes nearby. */
+  isWilderness?: boolean;
   houseNumber?: string;
   city?: string;
   /** Other parts of the postal address that a query may include. */
   addressParts?: string[];
 }
 
-type FeatureClass = Pick<Feature, 'kind' | 'importance' | 'radiusM'>;
+type FeatureClass = Pick<
+  Feature,
+  'kind' | 'importance' | 'radiusM' | 'isWilderness'
+>;
+type PlaceClass = FeatureClass & { radiusM: number };
 
-const PLACE_CLASSES = new Map<unknown, Required<FeatureClass>>([
+const PLACE_CLASSES = new Map<unknown, PlaceClass>([
   ['city', { kind: 'settlement', importance: 58, radiusM: 5000 }],
   ['town', { kind: 'settlement', importance: 44, radiusM: 2000 }],
   ['village', { kind: 'settlement', importance: 34, radiusM: 900 }],
@@ -78,7 +84,9 @@ function readTag(tags: OsmTags, key: string): string | undefined {
 }
 
 function readTagLists(tags: OsmTags, keys: string[]): string[] {
-  return keys.flatMap(key => readTag(tags, key)?.split(';') ?? []);
+  return Object.keys(tags)
+    .filter(key => keys.includes(key))
+    .flatMap(key => readTag(tags, key)?.split(';') ?? []);
 }
 
 export function isRoad({ type, tags }: OsmElement): boolean {
@@ -87,8 +95,18 @@ export function isRoad({ type, tags }: OsmElement): boolean {
   return MAIN_ROAD_PATTERN.test(highway) || MINOR_ROAD_PATTERN.test(highway);
 }
 
+function isWilderness(tags: OsmTags): boolean {
+  return (
+    'natural' in tags ||
+    'mountain_pass' in tags ||
+    tags.place === 'locality' ||
+    tags.amenity === 'shelter' ||
+    /_hut$/.test(tags.tourism ?? '')
+  );
+}
+
 /** Above 1,000 inhabitants, each factor of ten adds 3.5 to the importance. */
-function scaleByPopulation(base: Required<FeatureClass>, tags: OsmTags) {
+function scaleByPopulation(base: PlaceClass, tags: OsmTags) {
   const taggedPopulation = Number.parseInt(tags.population ?? '', 10) || 0;
   const population = Math.min(Math.max(taggedPopulation, 1000), 10_000_000);
   return {
@@ -116,7 +134,8 @@ function classifyElement(
     const value = tags[key];
     return value !== undefined && (values?.test(value) ?? true);
   });
-  return rule ? { kind: 'poi', importance: rule[0] } : null;
+  if (!rule) return null;
+  return { kind: 'poi', importance: rule[0], isWilderness: isWilderness(tags) };
 }
 
 /** Returns the named place and the address that `element` stands for, if any. */

@@ -6,6 +6,7 @@ import {
   findCountryCode,
   roundCoordinate,
 } from '@highbeam/shared';
+import { LRUCache } from 'lru-cache';
 import type { places } from '../../db/schema';
 import { listLexemes } from '../search/lexemes';
 import {
@@ -27,6 +28,7 @@ export type PlaceRecord = typeof places.$inferSelect & {
 const NUMBER_FIRST_COUNTRY_CODES: unknown[] =
   'AU CA FR GB IE LU MT NZ US ZA'.split(' ');
 const MAX_NUMBERS_PER_ADDRESS = 8;
+const MAX_CACHED_LOCALITIES = 50_000;
 /** About 150 m: a shop's node and its building, but not two branches. */
 const POI_CELL_LENGTH = 7;
 /** About 30 km, which stands in for the locality where there is none. */
@@ -73,6 +75,11 @@ export function* buildPlaceRecords(
     localities.filter(locality => locality.isDistrict)
   );
 
+  const wordsByLocalityText = new LRUCache<string, string[]>({
+    max: MAX_CACHED_LOCALITIES,
+    memoMethod: text => listDistinctWords(listSpellings([text])),
+  });
+
   for (const feature of features) {
     const { id, kind, importance } = feature;
     const lat = roundCoordinate(feature.lat);
@@ -85,10 +92,10 @@ export function* buildPlaceRecords(
     const [settlement, district] = [findSettlement, findDistrict].map(find =>
       kind === 'settlement' ? null : find(feature, countryCode)
     );
-    const localityNames = [settlement?.name, district?.name, feature.city]
-      .filter(localityName => localityName !== undefined)
-      .concat(feature.addressParts ?? []);
-    const localityWords = listDistinctWords(listSpellings(localityNames));
+    const { city, addressParts = [] } = feature;
+    const localityWords = wordsByLocalityText.memo(
+      [settlement?.name, district?.name, city, ...addressParts].join(' ')
+    );
     const houseNumbers = splitWords(feature.houseNumber ?? '')
       .filter(isNumeric)
       .slice(0, MAX_NUMBERS_PER_ADDRESS);

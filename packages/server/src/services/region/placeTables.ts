@@ -1,14 +1,15 @@
 // Builds new place tables in the staging schema, then swaps them for the live
 // ones in one short transaction.
 
-import { setTimeout as delay } from 'node:timers/promises';
+import { setImmediate, setTimeout as delay } from 'node:timers/promises';
 import { getTableName, sql } from 'drizzle-orm';
 import { findPostgresError } from '../../db/errors';
 import { places, placeWords, regionImports } from '../../db/schema';
 import { STAGING_SCHEMA_NAME, type ImportSession } from './importSession';
 import type { PlaceRecord } from './placeRecords';
 
-const BATCH_SIZE = 5000;
+/** Small enough for a batch to fit in the socket's buffer. */
+const BATCH_SIZE = 300;
 const LOCK_NOT_AVAILABLE = '55P03';
 const SWAP_RETRY_DELAY_MS = 1000;
 /** In the order in which a search locks them, which rules out a deadlock. */
@@ -28,6 +29,13 @@ function* splitIntoBatches<Item>(items: Iterable<Item>): Generator<Item[]> {
   yield batch;
 }
 
+async function insertBatch(session: ImportSession, batch: PlaceRecord[]) {
+  await session.execute(sql`
+    insert into ${staging}.records
+    select * from json_populate_recordset(
+      null::${staging}.records, ${JSON.stringify(batch)})`);
+}
+
 /** `onProgress` receives the number of records that have been loaded. */
 export async function stageRecords(
   session: ImportSession,
@@ -41,14 +49,17 @@ export async function stageRecords(
       spellings text[], lexemes tsvector,
       "duplicateKey" text collate "C", words text[] collate "C")`);
   let recordCount = 0;
+  let pendingInsert = Promise.resolve();
   for (const batch of splitIntoBatches(records)) {
-    await session.execute(sql`
-      insert into ${staging}.records
-      select * from json_populate_recordset(
-        null::${staging}.records, ${JSON.stringify(batch)})`);
+    await pendingInsert;
+    pendingInsert = insertBatch(session, batch);
+    // One turn of the event loop sends the batch, so that PostgreSQL stores it
+    // while the next one is built.
+    await Promise.race([pendingInsert, setImmediate()]);
     recordCount += batch.length;
     onProgress?.(recordCount);
   }
+  await pendingInsert;
 }
 
 /** Creates, on the staged tables, the indexes that the live tables have. */

@@ -4,8 +4,9 @@
 import { getDistanceM, type LatLng } from '@highbeam/shared';
 import { createElementLocator } from './elementLocator';
 import { createExtractValidator } from './extractValidator';
-import { listFeatures, type Feature } from './osmFeatures';
+import { isRoad, listFeatures, type Feature } from './osmFeatures';
 import { readOsmElements, type OsmElement } from './osmReader';
+import { createRoadGrid } from './roadGrid';
 import type { DiskList } from './temporaryFiles';
 
 export type LocatedFeature = Feature & LatLng;
@@ -21,16 +22,24 @@ export interface Locality extends LatLng {
 /** An area this close to a locality of the same name is that locality's outline. */
 const OUTLINE_RADIUS_M = 15_000;
 
-/** Appends every destination to `output`, and returns the localities among them. */
+export interface ScannedExtract {
+  /** Read lazily from the buffer, which must stay open until they are consumed. */
+  features: Iterable<LocatedFeature>;
+  /** An upper bound, for progress reports. */
+  maxFeatureCount: number;
+  localities: Locality[];
+}
+
 export async function scanExtract(
   filePath: string,
-  output: DiskList<LocatedFeature>,
+  buffer: DiskList<LocatedFeature>,
   onProgress?: (fraction: number) => void
-): Promise<{ localities: Locality[]; featureCount: number }> {
+): Promise<ScannedExtract> {
   const validator = createExtractValidator(filePath);
   const locator = createElementLocator();
+  const roadGrid = createRoadGrid();
   const localitiesByName = new Map<string, Locality[]>();
-  let featureCount = 0;
+  let maxFeatureCount = 0;
 
   /** Returns false, and adds nothing, for the outline of a known locality. */
   function addLocality(locality: Locality, element: OsmElement): boolean {
@@ -55,23 +64,40 @@ export async function scanExtract(
     return { ...feature, ...position };
   }
 
+  function recordRoad(element: OsmElement): void {
+    if (!isRoad(element) || element.tags?.highway === 'track') return;
+    const position = locator.locateElement(element);
+    if (position) roadGrid.addRoad(position);
+  }
+
+  function* readReachableFeatures() {
+    for (const feature of buffer.readItems()) {
+      if (!feature.isWilderness || roadGrid.isNearRoad(feature)) yield feature;
+    }
+  }
+
   try {
     for await (const elements of readOsmElements(filePath, onProgress)) {
       const features: LocatedFeature[] = [];
       for (const element of elements) {
         validator.validateElement(element);
         locator.addElement(element);
+        recordRoad(element);
         for (const feature of listFeatures(element)) {
           const locatedFeature = locateFeature(feature, element);
           if (locatedFeature) features.push(locatedFeature);
         }
       }
-      output.appendItems(features);
-      featureCount += features.length;
+      buffer.appendItems(features);
+      maxFeatureCount += features.length;
     }
   } finally {
     locator.close();
   }
   validator.validateCompleteness();
-  return { localities: [...localitiesByName.values()].flat(), featureCount };
+  return {
+    features: readReachableFeatures(),
+    localities: [...localitiesByName.values()].flat(),
+    maxFeatureCount,
+  };
 }

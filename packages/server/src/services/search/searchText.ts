@@ -45,7 +45,7 @@ export function listSpellings(names: readonly string[]): string[] {
 }
 
 export function listDistinctWords(spellings: readonly string[]): string[] {
-  return [...new Set(spellings.flatMap(spelling => spelling.split(' ')))];
+  return [...new Set(spellings.join(' ').match(/\S+/g))];
 }
 
 export function isNumeric(word: string): boolean {
