@@ -71,14 +71,13 @@ export const TOWN_CAMERAS: SeedCamera[] = [
     },
     netVotes: 0,
   },
-  // The problem adds a third down-vote, which makes this camera disputed.
   {
     request: {
       type: 'mobile',
       ...locateBothWays('Orchard Avenue', [-1180, 760]),
       limitKmh: 50,
     },
-    netVotes: -2,
+    netVotes: -3,
     problem: { kind: 'gone' },
   },
   {
