@@ -27,6 +27,8 @@ const PHASE_LABELS: Record<ImportPhase, string> = {
 function createProgressDisplay() {
   const bar = new SingleBar({
     format: '[{bar}] {percentage}% {label}, {duration_formatted}',
+    // The default turns line wrapping off, and Ctrl-C would leave it so.
+    linewrap: null,
     noTTYOutput: !process.stderr.isTTY,
     notTTYSchedule: 30_000,
   });

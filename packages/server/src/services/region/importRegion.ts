@@ -3,6 +3,7 @@
 
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
+import { access, constants, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { places, regionImports } from '../../db/schema';
 import {
@@ -57,6 +58,19 @@ async function computeChecksum(filePath: string): Promise<string> {
     throw createUnreadableFileError(filePath, error);
   }
   return hash.digest('hex');
+}
+
+/** Tiles are built last, so this reports a wrong setting before the long phases. */
+async function ensureWritableDirectory(regionDir: string): Promise<void> {
+  try {
+    await mkdir(regionDir, { recursive: true });
+    await access(regionDir, constants.W_OK);
+  } catch (cause) {
+    throw new RegionImportError(
+      `REGION_DIR is not a writable directory (${(cause as Error).message}).`,
+      { cause }
+    );
+  }
 }
 
 async function isAlreadyImported(
@@ -121,6 +135,7 @@ export async function importRegion(
   const routingUnavailableReason =
     options.regionDir === null ? null : await findValhallaLoadFailure();
   const regionDir = routingUnavailableReason ? null : options.regionDir;
+  if (regionDir) await ensureWritableDirectory(regionDir);
 
   return runImportSession(options.databaseUrl, async session => {
     const isSkipped =

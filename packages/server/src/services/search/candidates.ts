@@ -37,7 +37,6 @@ export async function findCandidates(
   scans: IndexScan[],
   near: LatLng | null
 ): Promise<Candidate[]> {
-  if (scans.length === 0) return [];
   // "is true" keeps the planner from adding the filter to the index condition.
   const { rows } = await database.execute<
     CandidateRow & { scanIndex: number }

@@ -15,14 +15,18 @@ import {
   REGIONAL_CELL_LENGTH,
 } from './lexemes';
 
+/** Each stage costs more, and runs only if those before it found too little. */
+export const SCAN_STAGES = ['initial', 'regional', 'global'] as const;
+
+type ScanStage = (typeof SCAN_STAGES)[number];
+
 export interface IndexScan {
   interpretation: Interpretation;
   /** The tsquery that the GIN index evaluates. */
   indexQuery: string;
   /** The tsquery, over every token, that each scanned row must also match. */
   filterQuery: string;
-  /** A fallback scan runs only when the others find too few places. */
-  isFallback: boolean;
+  stage: ScanStage;
 }
 
 /** A scan stops after this many rows, which are its most important matches. */
@@ -35,7 +39,9 @@ const MAX_CELL_LATITUDE = 80;
 const MAX_INDEXED_TOKENS = 3;
 const MIN_INDEXED_WORD_LENGTH = 3;
 /** Reading one table row costs about as much as this many index entries. */
-const ROW_COST_IN_INDEX_ENTRIES = 50;
+const ROW_COST_IN_INDEX_ENTRIES = 20;
+/** A penalised reading whose every word is commoner than this is not widened. */
+const MAX_ROWS_FOR_LOOSE_READING = 20_000;
 
 const joinAll = (queries: string[]) => `(${queries.join(' & ')})`;
 const joinAny = (queries: string[]) => `(${queries.join(' | ')})`;
@@ -132,12 +138,12 @@ export function planIndexScans(
     buildWordsQuery(tokens, baseScope),
     buildNameQuery(tokens, baseScope),
   ]);
-  const createScans = (indexQueries: string[], { isFallback = false } = {}) =>
+  const createScans = (stage: ScanStage, indexQueries: string[]) =>
     indexQueries.map(indexQuery => ({
       interpretation,
       indexQuery,
       filterQuery,
-      isFallback,
+      stage,
     }));
   const buildScopeQuery = (scope: string) =>
     tokens.length === 1
@@ -147,22 +153,24 @@ export function planIndexScans(
   const wholeNameQuery = buildWholeNameQuery(tokens);
   const baseQuery = buildScopeQuery(baseScope);
   if (maxRowCount <= MAX_ROWS_PER_SCAN) {
-    return createScans([wholeNameQuery, baseQuery]);
+    return createScans('initial', [wholeNameQuery, baseQuery]);
   }
 
   const cells = listCellsAround(near);
   const localQueries = houseNumber
     ? restrictToCells(baseQuery, cells?.local)
     : [MAJOR_SCOPE, ...(cells?.local ?? [])].map(buildScopeQuery);
+  const initialScans = createScans('initial', [
+    ...restrictToCells(wholeNameQuery, cells?.regional),
+    wholeNameQuery,
+    ...localQueries,
+  ]);
+  if (interpretation.penalty > 0 && maxRowCount > MAX_ROWS_FOR_LOOSE_READING) {
+    return initialScans;
+  }
   return [
-    ...createScans([
-      ...restrictToCells(wholeNameQuery, cells?.regional),
-      wholeNameQuery,
-      ...localQueries,
-    ]),
-    ...createScans(
-      [...restrictToCells(baseQuery, cells?.regional), baseQuery],
-      { isFallback: true }
-    ),
+    ...initialScans,
+    ...createScans('regional', restrictToCells(baseQuery, cells?.regional)),
+    ...createScans('global', [baseQuery]),
   ];
 }

@@ -11,7 +11,7 @@ import type { Database, Transaction } from '../../db/client';
 import { findCandidates } from './candidates';
 import { listCorrectedInterpretations } from './corrections';
 import { createDictionary } from './dictionary';
-import { planIndexScans } from './indexScans';
+import { planIndexScans, SCAN_STAGES } from './indexScans';
 import { listInterpretations, type Interpretation } from './interpretations';
 import { MAX_RESULT_COUNT, rankCandidates, type RankedPlace } from './ranking';
 import { splitWords } from './searchText';
@@ -29,6 +29,17 @@ function serializePlace(place: RankedPlace): Place {
   return { id, name, locality, country: getCountryName(countryCode), lat, lng };
 }
 
+/** `maxPenalty` keeps a loose reading from hiding a strict one's distant matches. */
+function hasEnoughMatches(matches: RankedPlace[], maxPenalty = Infinity) {
+  const strictMatches = matches.filter(
+    match => match.interpretation.penalty <= maxPenalty
+  );
+  return (
+    strictMatches.length === MAX_RESULT_COUNT ||
+    strictMatches.some(match => match.isWholeName)
+  );
+}
+
 async function findRankedPlaces(
   transaction: Transaction,
   words: string[],
@@ -43,30 +54,22 @@ async function findRankedPlaces(
     const scans = interpretations.flatMap(interpretation =>
       planIndexScans(interpretation, near, dictionary)
     );
-    const primaryScans = scans.filter(scan => !scan.isFallback);
-    const matches = rankCandidates(
-      await findCandidates(transaction, primaryScans, near)
-    );
-    // Matches of a looser reading must not hide distant ones of a stricter one.
-    const fallbackScans = scans.filter(
-      ({ isFallback, interpretation: { penalty } }) =>
-        isFallback &&
-        (matches.length < MAX_RESULT_COUNT ||
-          matches.some(match => match.interpretation.penalty > penalty))
-    );
-    return rankCandidates([
-      ...matches,
-      ...(await findCandidates(transaction, fallbackScans, near)),
-    ]);
+    let matches: RankedPlace[] = [];
+    for (const stage of SCAN_STAGES) {
+      const stageScans = scans.filter(
+        scan =>
+          scan.stage === stage &&
+          !hasEnoughMatches(matches, scan.interpretation.penalty)
+      );
+      if (stageScans.length === 0) continue;
+      const candidates = await findCandidates(transaction, stageScans, near);
+      matches = rankCandidates([...matches, ...candidates]);
+    }
+    return matches;
   }
 
   const matches = await findMatches(listInterpretations(words));
-  if (
-    matches.length === MAX_RESULT_COUNT ||
-    matches.some(match => match.isWholeName)
-  ) {
-    return matches;
-  }
+  if (hasEnoughMatches(matches)) return matches;
   const correctedMatches = await findMatches(
     await listCorrectedInterpretations(words, dictionary)
   );

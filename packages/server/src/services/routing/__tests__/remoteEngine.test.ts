@@ -42,7 +42,7 @@ async function startEngine(handleRoute, options = {}) {
     .listen(0, '127.0.0.1');
   await once(service, 'listening');
   onTestFinished(() => service.close().closeAllConnections());
-  const valhallaUrl = `http://127.0.0.1:${service.address().port}/valhalla/`;
+  const valhallaUrl = `http://app:p%40ss@127.0.0.1:${service.address().port}/valhalla/`;
   return createRoutingEngine(
     { regionDir: null, valhallaUrl },
     createLogger('silent'),
@@ -107,4 +107,14 @@ test.each([
   await expect(engine.findRoute(REQUEST)).rejects.toMatchObject({
     code: 'unavailable',
   });
+});
+
+test('sends the user and password of the URL as basic authentication', async () => {
+  let authorization;
+  const engine = await startEngine((request, response) => {
+    authorization = request.get('Authorization');
+    response.status(400).json({ code: 'NoRoute' });
+  });
+  await engine.findRoute(REQUEST);
+  expect(authorization).toBe(`Basic ${btoa('app:p@ss')}`);
 });
