@@ -26,8 +26,8 @@ export interface Extract {
   relations: OsmRelation[];
 }
 
-/** The browser loads the base map whole; this many nodes are about 40 MB of .osm.pbf. */
-const MAX_NODE_COUNT = 4_000_000;
+/** The browser loads the base map whole; this many nodes are about 20 MB of .osm.pbf. */
+const MAX_NODE_COUNT = 3_000_000;
 const NO_TAGS: Tags = {};
 
 /** Members of a way that the extract has cut off are left out. */

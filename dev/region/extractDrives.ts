@@ -1,6 +1,6 @@
 // The simulator's drives for a real extract: one along each camera's own road.
 
-import { getCameraLimit, type LatLng } from '@highbeam/shared';
+import { getCameraLimit, getDistanceM, type LatLng } from '@highbeam/shared';
 import type { MappedCamera } from './cameras';
 import { followRoad } from './followRoad';
 import type { RoadNetwork, RoadPosition } from './roadNetwork';
@@ -9,6 +9,7 @@ import type { RegionCamera, SimulatorDrive } from './types';
 const CAMERA_DRIVE_EXTENT = { beforeM: 600, afterM: 250 };
 const CENTER_DRIVE_EXTENT = { beforeM: 1500, afterM: 1500 };
 const CENTER_SEARCH_RADIUS_M = 2000;
+const CENTER_CANDIDATE_COUNT = 100;
 const DEFAULT_SPEED_KMH = 45;
 const SHARE_OF_LIMIT = 0.9;
 
@@ -36,22 +37,32 @@ function createCameraDrive(
   };
 }
 
+function getSpanM(points: LatLng[]): number {
+  return getDistanceM(points[0], points[points.length - 1]);
+}
+
 function createCenterDrive(
   center: LatLng,
   network: RoadNetwork
 ): SimulatorDrive | undefined {
   const positions = network.findNearbyPositions(center, CENTER_SEARCH_RADIUS_M);
-  const position =
-    positions.find(({ edge }) => edge.roadClass !== 'street') ??
-    positions.at(0);
+  const mainRoadPositions = positions.filter(
+    ({ edge }) => edge.roadClass !== 'street'
+  );
+  // The nearest road may be a roundabout or a stub, so several are tried.
+  const path = (mainRoadPositions.length > 0 ? mainRoadPositions : positions)
+    .slice(0, CENTER_CANDIDATE_COUNT)
+    .map(position => followRoad(network, position, CENTER_DRIVE_EXTENT))
+    .sort((first, second) => getSpanM(second.points) - getSpanM(first.points))
+    .at(0);
   return (
-    position && {
+    path && {
       id: 'through-town',
       name: 'Through town',
       description:
         'Along a main road. Report a camera on it, then drive it again.',
       speedKmh: DEFAULT_SPEED_KMH,
-      ...followRoad(network, position, CENTER_DRIVE_EXTENT),
+      ...path,
     }
   );
 }

@@ -70,7 +70,7 @@ const TOWN_DRIVE_PLANS: TownDrivePlan[] = [
       'Up the pass on a route, where the distance to the camera is counted by road.',
     speedKmh: 38,
     cameraRef: CAMERA_REFS.hairpins,
-    extent: { beforeM: 850, afterM: 2200 },
+    extent: { beforeM: 850, afterM: 1965 },
     destinationName: 'Kestrel Top',
   },
 ];

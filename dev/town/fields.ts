@@ -12,7 +12,7 @@ const COLUMN_COUNT = 44;
 const ROW_COUNT = 36;
 const JITTER_M = 62;
 const COUNTRYSIDE_RADIUS_M = 5000;
-const EDGE_ROUGHNESS_M = 9;
+const EDGE_ROUGHNESS_M = 24;
 const OUTLINE_TOLERANCE_M = 2;
 
 /** Returns a corner of a tilted, warped lattice that is centred on the town. */
@@ -31,9 +31,9 @@ function pickLatticePoint(column: number, row: number, random: Random): Point {
 /** A slow wave makes woods and meadows cluster. Null leaves the field unmapped. */
 function pickLanduse([x, y]: Point, random: Random): string | null {
   const wave = Math.sin(x / 520 + y / 1300) * Math.sin(y / 430 - x / 1700);
-  const treeCover = wave + random.nextFloat(-0.5, 0.5);
-  if (treeCover > 0.75) return 'forest';
-  return treeCover > 0.3 ? 'meadow' : null;
+  const treeCover = wave + random.nextFloat(-0.25, 0.25);
+  if (treeCover > 0.62) return 'forest';
+  return treeCover > 0.36 ? 'meadow' : null;
 }
 
 function isCountryside(point: Point): boolean {

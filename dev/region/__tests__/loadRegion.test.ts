@@ -101,4 +101,14 @@ describe('drives', () => {
     });
     expect(drives.map(drive => drive.id)).toEqual(['through-town']);
   });
+
+  test('the drive through town prefers a long road to a nearer stub', async () => {
+    const town = createNode(4, 300, 0, { place: 'town', name: 'Town' });
+    const { drives } = await loadFixtureRegion({
+      nodes: [...ROAD_NODES, town, createNode(5, 330, 0)],
+      ways: [ROAD, createRoad(2, [4, 5])],
+    });
+    const { points } = drives[0];
+    expect(getDistanceM(points[0], points.at(-1))).toBeGreaterThan(1000);
+  });
 });
