@@ -4,7 +4,6 @@ import { getTileId, type LatLng } from '@highbeam/shared';
 import { expect } from 'vitest';
 import { sendRequest } from '../../../dev/api/sendRequest';
 import { insertUsers, type InsertedUser } from '../../../dev/insertUsers';
-import * as schema from '../src/db/schema';
 import { setModerator } from '../src/services/accounts/operatorActions';
 import { startTestServer, type TestServerOptions } from './testServer';
 
@@ -14,14 +13,14 @@ type Report = LatLng & { id: string };
 export const UNCOVERED_POSITION = { lat: 47.3769, lng: 8.5417 };
 
 const USER_DATA_TABLES = [
-  schema.users,
-  schema.tokens,
-  schema.resetCodes,
-  schema.cameras,
-  schema.problems,
-  schema.events,
-  schema.votes,
-  schema.submissions,
+  'users',
+  'tokens',
+  'reset_codes',
+  'cameras',
+  'problems',
+  'events',
+  'votes',
+  'submissions',
 ];
 
 let allocatedPositionCount = 0;
@@ -116,14 +115,13 @@ export async function startCommunityApi(options?: TestServerOptions) {
     },
     /** Returns every row of the tables that hold users' data, as sorted text. */
     async dumpTables() {
-      const tables = await Promise.all(
-        USER_DATA_TABLES.map(table => database.select().from(table))
+      const selects = USER_DATA_TABLES.map(
+        table => `select ${table}::text as line from ${table}`
       );
-      return tables
-        .flat()
-        .map(row => JSON.stringify(row))
-        .sort()
-        .join('\n');
+      const { rows } = await database.$client.query(
+        `${selects.join(' union all ')} order by line`
+      );
+      return rows.map(row => row.line).join('\n');
     },
   };
 }
