@@ -160,3 +160,17 @@ export async function createTemporaryDatabase(
   const name = `highbeam_${label}_${randomBytes(6).toString('hex')}`;
   return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
 }
+
+/** Runs `statement` on a connection of its own. */
+export async function queryRows<Row extends pg.QueryResultRow>(
+  databaseUrl: string,
+  statement: string
+): Promise<Row[]> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  try {
+    return (await client.query<Row>(statement)).rows;
+  } finally {
+    await client.end();
+  }
+}

@@ -5,7 +5,7 @@ import { chown, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import pg from 'pg';
+import { queryRows } from '../database';
 import { runPostgresProgram } from '../postgresPrograms';
 
 // PostgreSQL refuses to run as root.
@@ -14,19 +14,6 @@ const NOBODY = { uid: 65_534, gid: 65_534 };
 const PORT = 5432;
 
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
-
-export async function queryRows<Row extends pg.QueryResultRow>(
-  databaseUrl: string,
-  statement: string
-): Promise<Row[]> {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  try {
-    return (await client.query<Row>(statement)).rows;
-  } finally {
-    await client.end();
-  }
-}
 
 function sendSignal(pids: number[], signal: NodeJS.Signals): void {
   for (const pid of pids) {

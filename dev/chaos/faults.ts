@@ -1,8 +1,9 @@
 // The faults that the chaos command injects, in order.
 
 import { setTimeout as sleep } from 'node:timers/promises';
+import { queryRows } from '../database';
 import type { ServerProcess } from '../serverProcess';
-import { queryRows, type Cluster } from './cluster';
+import type { Cluster } from './cluster';
 
 const OUTAGE_MS = 3000;
 // Longer than any request may take, so a request that waits it out is detected.

@@ -4,8 +4,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { queryRows } from '../database';
 import { runPostgresProgram } from '../postgresPrograms';
-import { queryRows } from './cluster';
 import type { WorkloadResults } from './workload';
 
 async function querySortedValues(databaseUrl: string, statement: string) {

@@ -13,10 +13,13 @@ export type { Logger };
 // missing privilege, and a missing or duplicate table, column or function.
 const SCHEMA_SQLSTATE = /^(0A000|42501|42P01|42P07|42703|42883)$/;
 const QUERY_STRING_OR_COORDINATE = /\?\S+|(?<![\d.])-?\d{1,3}\.\d+(?!\.?\d)/g;
+const MAX_QUERY_LENGTH = 500;
 
 function describeError(error: Error): object {
   // Its message lists the bound parameters; the SQL text has placeholders only.
-  if (error instanceof DrizzleQueryError) return { query: error.query };
+  if (error instanceof DrizzleQueryError) {
+    return { query: error.query.slice(0, MAX_QUERY_LENGTH) };
+  }
   if (error instanceof pg.DatabaseError) {
     const { routine, table, column, constraint } = error;
     const isMessageSafe =

@@ -1,6 +1,8 @@
-import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
-import { createTemporaryDatabase } from '../../../../../dev/database';
+import {
+  createTemporaryDatabase,
+  queryRows,
+} from '../../../../../dev/database';
 import { migrateDatabase } from '../migrate';
 import journal from '../migrations/meta/_journal.json';
 
@@ -10,9 +12,6 @@ test('instances that start together apply each migration once', async () => {
 
   await Promise.all([1, 2, 3, 4].map(() => migrateDatabase(url)));
 
-  const client = new pg.Client(url);
-  await client.connect();
-  const { rowCount } = await client.query('table drizzle.__drizzle_migrations');
-  await client.end();
-  expect(rowCount).toBe(journal.entries.length);
+  const rows = await queryRows(url, 'table drizzle.__drizzle_migrations');
+  expect(rows).toHaveLength(journal.entries.length);
 });
