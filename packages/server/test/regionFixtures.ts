@@ -1,6 +1,6 @@
 // Small extracts for the tests of the region import, search and routing.
 
-import { mkdtemp, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { movePoint, type LatLng, type Place } from '@highbeam/shared';
@@ -10,6 +10,7 @@ import {
   type OsmData,
   type Tags,
 } from '../../../dev/town/osmPbfWriter';
+import { importRegion } from '../src/services/region/importRegion';
 
 /** The path has a space in it, so that every test covers such paths. */
 export function createScratchDirectory(): Promise<string> {
@@ -70,6 +71,20 @@ export function createGridTown(name: string, corner: LatLng) {
     extract.addWay(nodeIds, { highway: 'residential' });
   }
   return extract;
+}
+
+/** Imports the extract's places, and builds no routing tiles. */
+export async function importPlaces(
+  databaseUrl: string,
+  extract: ReturnType<typeof createExtractBuilder>
+): Promise<void> {
+  const directory = await createScratchDirectory();
+  const filePath = await extract.writeExtract(
+    path.join(directory, 'places.osm.pbf')
+  );
+  await importRegion({ filePath, databaseUrl, regionDir: null }).finally(() =>
+    rm(directory, { recursive: true })
+  );
 }
 
 const formatPosition = ({ lat, lng }: LatLng) => `${lat},${lng}`;

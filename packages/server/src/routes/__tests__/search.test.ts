@@ -1,16 +1,13 @@
-import { rm } from 'node:fs/promises';
-import path from 'node:path';
 import { movePoint, searchQuerySchema } from '@highbeam/shared';
 import fc from 'fast-check';
 import request from 'supertest';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   createExtractBuilder,
-  createScratchDirectory,
+  importPlaces,
   requestPlaces,
 } from '../../../test/regionFixtures';
 import { startTestServer } from '../../../test/testServer';
-import { importRegion } from '../../services/region/importRegion';
 import { MAX_ROWS_PER_SCAN } from '../../services/search/indexScans';
 
 const OAKHAM = { lat: 52.67, lng: -0.73 };
@@ -70,22 +67,13 @@ function buildExtract() {
 }
 
 let server;
-let directory;
 
 beforeAll(async () => {
   server = await startTestServer();
-  directory = await createScratchDirectory();
-  await importRegion({
-    filePath: await buildExtract().writeExtract(path.join(directory, 'a.pbf')),
-    databaseUrl: server.databaseUrl,
-    regionDir: null,
-  });
+  await importPlaces(server.databaseUrl, buildExtract());
 });
 
-afterAll(async () => {
-  await server.close();
-  await rm(directory, { recursive: true });
-});
+afterAll(() => server.close());
 
 async function findFirstPlace(text, near?) {
   const [place] = await requestPlaces(server.url, text, near);
@@ -121,6 +109,7 @@ describe('matching', () => {
     ['a typo in an unfinished word', 'uppimgh', 'Uppingham'],
     ['a missing space', 'highstreet', 'High Street'],
     ['a letter in place of a space', 'highbstreet', 'High Street'],
+    ['a misplaced space', 'hig hstreet', 'High Street'],
     ['an extra space', 'haupt strasse', 'Hauptstraße'],
     ['the number first', '7 hauptstr', 'Hauptstraße 7'],
     ['the number last', 'high street 12', '12 High Street'],

@@ -12,7 +12,7 @@ import {
   removeInactiveTileDirectories,
 } from '../routing/regionDirectory';
 import { findValhallaLoadFailure } from '../routing/valhallaPackage';
-import { createUnreadableFileError } from './errors';
+import { createUnreadableFileError, RegionImportError } from './errors';
 import { runImportSession, type ImportSession } from './importSession';
 import { buildPlaceRecords } from './placeRecords';
 import {

@@ -48,6 +48,8 @@ const BLOB_FIELDS = { raw: 1, zlibData: 3 };
 /** The encoded `type` field that follows the first length prefix. */
 const FILE_SIGNATURE = Buffer.from('\n\tOSMHeader');
 
+const CONVERT_COMMAND = '"osmium cat FILE -o region.osm.pbf"';
+
 async function readBytes(file: OsmFile, offset: number, length: number) {
   if (length > MAX_BLOCK_BYTES) {
     throw new Error(`length ${length} exceeds ${MAX_BLOCK_BYTES}`);
@@ -70,7 +72,7 @@ async function validateSignature(file: OsmFile): Promise<void> {
   await file.handle.read(signature, 0, signature.length, LENGTH_PREFIX_BYTES);
   if (!signature.equals(FILE_SIGNATURE)) {
     throw new RegionImportError(
-      `${file.path} is not an .osm.pbf file. Convert other OpenStreetMap formats with "osmium cat FILE -o region.osm.pbf".`
+      `${file.path} is not an .osm.pbf file. Convert other OpenStreetMap formats with ${CONVERT_COMMAND}.`
     );
   }
 }
@@ -85,7 +87,7 @@ function decodeBlockHeader(bytes: Buffer) {
   );
 }
 
-function decompressBlob(bytes: Buffer): Buffer {
+function decompressBlob(file: OsmFile, bytes: Buffer): Buffer {
   const { data } = new PbfReader(bytes).readFields<{ data?: Buffer }>(
     (field, blob, reader) => {
       if (field === BLOB_FIELDS.raw) {
@@ -98,7 +100,11 @@ function decompressBlob(bytes: Buffer): Buffer {
     },
     {}
   );
-  if (!data) throw new Error('expected zlib or uncompressed data');
+  if (!data) {
+    throw new RegionImportError(
+      `${file.path} is not compressed with zlib. Convert it with ${CONVERT_COMMAND}.`
+    );
+  }
   return data;
 }
 
@@ -111,7 +117,10 @@ async function readBlock(file: OsmFile, offset: number) {
       await readBytes(file, headerOffset, headerSize)
     );
     const blobOffset = headerOffset + headerSize;
-    const data = decompressBlob(await readBytes(file, blobOffset, header.size));
+    const data = decompressBlob(
+      file,
+      await readBytes(file, blobOffset, header.size)
+    );
     const endOffset = blobOffset + header.size;
     if (header.type === 'OSMHeader') return { elements: [], endOffset };
     if (header.type !== 'OSMData') throw new Error('unknown block type');

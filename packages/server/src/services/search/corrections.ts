@@ -1,5 +1,5 @@
 // Reads a query as mistyped: a wrong, missing, extra or swapped letter in a
-// word, or a missing or extra space.
+// word, or a missing, extra or misplaced space.
 
 import type { Dictionary } from './dictionary';
 import {
@@ -23,7 +23,7 @@ const SPACING_PENALTY = 8;
 /** A shorter word with one edit is a prefix of too many unrelated words. */
 const MIN_CORRECTED_PREFIX_LENGTH = 5;
 // These bound the work of one search.
-const MAX_SUSPECT_WORDS = 6;
+const MAX_SUSPECT_WORDS = 8;
 const MAX_SUSPECT_LETTERS = 64;
 const MAX_CORRECTIONS_PER_WORD = 40;
 const MAX_RESPACINGS = 4;
@@ -54,35 +54,40 @@ function listCorrectionPatterns(word: string, isLast: boolean): WordPattern[] {
   }));
 }
 
-/** Lists the queries that result from joining or splitting `words[index]`. */
+/** Lists the queries that add a space to `words[index]`, or drop or move one beside it. */
 function listRespacings(words: string[], index: number): Respacing[] {
-  const joins = [index - 1, index]
-    .filter(start => start >= 0 && start + 1 < words.length)
-    .map(start => {
-      const text = words[start] + words[start + 1];
-      return {
-        words: words.toSpliced(start, 2, text),
-        addedPatterns: [{ text, isPrefix: true, isCorrection: false }],
-      };
-    });
+  const respacings: Respacing[] = [];
+
+  function addRespacing(start: number, count: number, addedWords: string[]) {
+    if (addedWords.includes('')) return;
+    const respacedWords = words.toSpliced(start, count, ...addedWords);
+    const addedPatterns = addedWords.map((text, offset) => ({
+      text,
+      // Parts of a word are prefixes of almost anything, so they must be whole.
+      isPrefix:
+        addedWords.length === 1 || start + offset === respacedWords.length - 1,
+      isCorrection: false,
+    }));
+    respacings.push({ words: respacedWords, addedPatterns });
+  }
+
+  for (const start of [index - 1, index]) {
+    if (start < 0 || start + 1 >= words.length) continue;
+    const joined = words[start] + words[start + 1];
+    addRespacing(start, 2, [joined]);
+    for (const end of [words[start].length - 1, words[start].length + 1]) {
+      addRespacing(start, 2, [joined.slice(0, end), joined.slice(end)]);
+    }
+  }
 
   const word = words[index];
-  const isLast = index === words.length - 1;
-  const splits: Respacing[] = [];
   // A skipped letter is one that was hit in place of the space bar.
   for (const skipCount of [0, 1]) {
     for (let end = word.length - skipCount - 2; end >= 2; end -= 1) {
-      const [head, tail] = [word.slice(0, end), word.slice(end + skipCount)];
-      splits.push({
-        words: words.toSpliced(index, 1, head, tail),
-        addedPatterns: [
-          { text: head, isPrefix: false, isCorrection: false },
-          { text: tail, isPrefix: isLast, isCorrection: false },
-        ],
-      });
+      addRespacing(index, 1, [word.slice(0, end), word.slice(end + skipCount)]);
     }
   }
-  return [...joins, ...splits];
+  return respacings;
 }
 
 /** Interprets `words` with each token mapped, at an extra penalty. */

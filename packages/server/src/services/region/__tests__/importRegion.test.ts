@@ -185,6 +185,14 @@ describe('routing tiles', () => {
     await requestRouteIn(OLD_CORNER).expect(200);
   });
 
+  test('need REGION_DIR to be a directory', async () => {
+    const filePath = path.join(directory, 'file.txt');
+    await writeFile(filePath, '');
+    await expect(
+      importBytes(newBytes, { regionDir: filePath })
+    ).rejects.toThrow('REGION_DIR is not a writable directory');
+  });
+
   test('are rebuilt with skipIfUnchanged once they are missing', async () => {
     await rm(regionDir, { recursive: true });
     await importBytes(oldBytes, { regionDir, skipIfUnchanged: true });

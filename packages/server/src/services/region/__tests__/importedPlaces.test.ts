@@ -1,14 +1,11 @@
-import { rm } from 'node:fs/promises';
-import path from 'node:path';
 import { getDistanceM, movePoint } from '@highbeam/shared';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
   createExtractBuilder,
-  createScratchDirectory,
+  importPlaces,
 } from '../../../../test/regionFixtures';
 import { startTestServer } from '../../../../test/testServer';
 import { cameras, places } from '../../../db/schema';
-import { importRegion } from '../importRegion';
 
 const TOWN = { lat: 52.1, lng: 5.1 };
 const VILLAGE = movePoint(TOWN, 90, 5000);
@@ -58,24 +55,15 @@ function buildExtract() {
 }
 
 let server;
-let directory;
 let rows;
 
 beforeAll(async () => {
   server = await startTestServer();
-  directory = await createScratchDirectory();
-  await importRegion({
-    filePath: await buildExtract().writeExtract(path.join(directory, 'a.pbf')),
-    databaseUrl: server.databaseUrl,
-    regionDir: null,
-  });
+  await importPlaces(server.databaseUrl, buildExtract());
   rows = await server.context.database.select().from(places);
 });
 
-afterAll(async () => {
-  await server.close();
-  await rm(directory, { recursive: true });
-});
+afterAll(() => server.close());
 
 const findRows = name => rows.filter(row => row.name === name);
 
