@@ -91,3 +91,25 @@ test('leaves no row that identifies the user', async () => {
 
   expect(await api.dumpTables()).not.toMatch(identifiers);
 });
+
+test('recounts every target of a user with 5,000 votes', async () => {
+  const user = await api.createUser();
+  await api.queryRows(
+    `with targets as (
+       insert into cameras (type, lat, lng, geohash, country_code, up_votes, created_at, last_confirmed_at)
+       select 'fixed', 0, 0, 's000000', 'ZA', 1, now(), now() from generate_series(1, 5000)
+       returning id
+     )
+     insert into votes (user_id, target_id, target_kind, value, created_at)
+     select $1, id, 'camera', 1, now() from targets`,
+    [user.id]
+  );
+
+  await deleteAccount(user);
+
+  expect(
+    await api.queryRows(
+      `select distinct up_votes from cameras where country_code = 'ZA'`
+    )
+  ).toEqual([{ up_votes: 0 }]);
+});

@@ -3,6 +3,7 @@
 import { INVITE_CODE_LENGTH, RESET_CODE_LENGTH } from '@highbeam/shared';
 import * as argon2 from 'argon2';
 import { hash, randomBytes, randomInt } from 'node:crypto';
+import pLimit from 'p-limit';
 
 // Argon2id with 19 MiB and two passes. Each hash records its own parameters.
 const ARGON2_OPTIONS = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
@@ -11,9 +12,13 @@ const TOKEN_BYTE_COUNT = 32;
 const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const RESET_CODE_ALPHABET = '0123456789';
 
+// Argon2 shares libuv's four threads with tile compression. Leaving two free
+// keeps a burst of sign-ins from delaying tile reads.
+const limitConcurrency = pLimit(2);
+
 /** Hashes a low-entropy secret: a password or a reset code. */
 export function hashSecret(secret: string): Promise<string> {
-  return argon2.hash(secret, ARGON2_OPTIONS);
+  return limitConcurrency(() => argon2.hash(secret, ARGON2_OPTIONS));
 }
 
 /** Costs one hash even without `storedHash`, so timing reveals no account. */
@@ -21,7 +26,9 @@ export async function verifySecret(
   storedHash: string | undefined,
   secret: string
 ): Promise<boolean> {
-  if (storedHash !== undefined) return argon2.verify(storedHash, secret);
+  if (storedHash !== undefined) {
+    return limitConcurrency(() => argon2.verify(storedHash, secret));
+  }
   await hashSecret(secret);
   return false;
 }
