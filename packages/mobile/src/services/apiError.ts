@@ -44,6 +44,10 @@ export function createClientError(
   return new ApiError({ code, message: CLIENT_ERROR_MESSAGES[code] });
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** Tells whether the server refused the request, so that a retry cannot succeed. */
 export function isRefusal(error: unknown): error is ApiError {
   return (

@@ -8,7 +8,7 @@ import {
   problemRequestSchema,
 } from '@highbeam/shared';
 import type { z } from 'zod';
-import { ApiError } from '../apiError';
+import { ApiError, hasErrorCode } from '../apiError';
 import type { ApiClient, ApiRequest } from '../http/apiClient';
 import { targetResponseSchema, type TargetResponse } from '../http/responses';
 import type { QueuedWrite } from '../storage/schema';
@@ -96,9 +96,8 @@ export async function sendWrite(
   try {
     await api.requestNoContent(request);
   } catch (error) {
-    const isAlreadyGone =
-      error instanceof ApiError && error.code === 'not_found';
-    if (!isAlreadyGone) throw error;
+    // A target that never arrived or has ended is as good as deleted.
+    if (!hasErrorCode(error, 'not_found')) throw error;
   }
   return null;
 }

@@ -1,7 +1,7 @@
 // Runs network jobs one at a time while a gate is open, and backs off on failure.
 
 import type { Clock } from '../../platform/types';
-import { ApiError } from '../apiError';
+import { ApiError, hasErrorCode } from '../apiError';
 import { getBackoffDelayMs } from './backoff';
 import type { Gate } from './gates';
 import { createTimer } from './timer';
@@ -61,9 +61,7 @@ export function createWorker<Job>(options: WorkerOptions<Job>): Worker {
       failureCount = 0;
       backoff = null;
     } catch (error) {
-      const wasCancelled =
-        error instanceof ApiError && error.code === 'cancelled';
-      if (!wasCancelled) startBackoff(error);
+      if (!hasErrorCode(error, 'cancelled')) startBackoff(error);
     }
     runningJob = null;
     wake();

@@ -29,10 +29,13 @@ export function getTileDistanceM(point: LatLng, tileId: string): number {
   });
 }
 
+/** Lists the nearest tile first. */
 export function listTilesInCircle(center: LatLng, radiusM: number): string[] {
-  return listTilesAround(center, radiusM).filter(
-    tileId => getTileDistanceM(center, tileId) <= radiusM
-  );
+  return listTilesAround(center, radiusM)
+    .map(tileId => ({ tileId, distanceM: getTileDistanceM(center, tileId) }))
+    .filter(({ distanceM }) => distanceM <= radiusM)
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ tileId }) => tileId);
 }
 
 function countCells(min: number, max: number, cellSize: number): number {

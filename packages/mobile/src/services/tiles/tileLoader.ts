@@ -4,10 +4,15 @@
 import { getTileId, MAX_TILES_PER_REQUEST } from '@highbeam/shared';
 import type { z } from 'zod';
 import type { Clock } from '../../platform/types';
+import { hasErrorCode } from '../apiError';
 import type { ApiClient } from '../http/apiClient';
 import { createSerialRunner } from '../sync/serialRunner';
 import type { EtagCache } from './etagCache';
 import type { TileLayer, TileRecord } from './tileLayer';
+
+/** After a timeout, the link counts as weak for a while and gets small requests. */
+const WEAK_LINK_DURATION_MS = 120_000;
+const WEAK_LINK_TILES_PER_REQUEST = 4;
 
 interface TileLoaderOptions<Item extends TileRecord> {
   api: ApiClient;
@@ -22,6 +27,7 @@ interface TileLoaderOptions<Item extends TileRecord> {
 
 /** Tiles that are requested together, and how old each may become. */
 export interface TileGroup {
+  /** The most urgent first. */
   tileIds: readonly string[];
   getMaxAgeMs(tileId: string): number;
 }
@@ -57,6 +63,7 @@ export function createTileLoader<Item extends TileRecord>(
   const runSerially = createSerialRunner();
   /** Set when a request starts, so that an invalidation during it still counts. */
   const validatedAtMsByTileId = new Map<string, number>();
+  let lastTimeoutAtMs = -Infinity;
 
   function markUnvalidated(tileIds: readonly string[]): void {
     for (const tileId of tileIds) validatedAtMsByTileId.delete(tileId);
@@ -116,6 +123,7 @@ export function createTileLoader<Item extends TileRecord>(
         etags.saveEtag(tileIds, response.etag);
     } catch (error) {
       markUnvalidated(tileIds);
+      if (hasErrorCode(error, 'timeout')) lastTimeoutAtMs = clock.now();
       throw error;
     }
     options.onTilesValidated(
@@ -137,6 +145,11 @@ export function createTileLoader<Item extends TileRecord>(
       );
     });
     if (dueTileIds.length === 0) return undefined;
+    const isLinkWeak =
+      Math.abs(nowMs - lastTimeoutAtMs) < WEAK_LINK_DURATION_MS;
+    const maxTileCount = isLinkWeak
+      ? WEAK_LINK_TILES_PER_REQUEST
+      : MAX_TILES_PER_REQUEST;
 
     // After a restart or a reconnect, repeating an earlier request costs a 304.
     const unvalidatedTileIds = dueTileIds.filter(
@@ -145,13 +158,14 @@ export function createTileLoader<Item extends TileRecord>(
     const earlierRequest =
       unvalidatedTileIds.length > 0 &&
       etags.findCoveringRequest(unvalidatedTileIds);
-    if (earlierRequest) return earlierRequest;
+    if (earlierRequest && earlierRequest.length <= maxTileCount)
+      return earlierRequest;
 
     // Requesting the whole group yields one ETag that revalidates all of it.
     const isMostlyDue = dueTileIds.length > tileIds.length / 2;
-    return isMostlyDue && tileIds.length <= MAX_TILES_PER_REQUEST
+    return isMostlyDue && tileIds.length <= maxTileCount
       ? [...tileIds]
-      : dueTileIds.slice(0, MAX_TILES_PER_REQUEST);
+      : dueTileIds.slice(0, maxTileCount);
   }
 
   async function requestGroup(

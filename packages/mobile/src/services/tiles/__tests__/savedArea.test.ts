@@ -8,6 +8,7 @@ import { TEST_POSITION } from '../../../../test/fixtures';
 import {
   buildErrorResponse,
   delayNextResponse,
+  ignoreRequest,
   PORTAL_PAGE,
 } from '../../../../test/serverStubs';
 import { flushPromises } from '../../../../test/testClock';
@@ -241,6 +242,33 @@ test('failed tile requests are retried with back-off until they succeed', async 
   removeStub();
   await platform.clock.advanceTime(MINUTE_MS);
   expect(targets.isAreaLoaded(TEST_POSITION)).toBe(true);
+});
+
+describe('on a link too slow for more than six tiles a request', () => {
+  function startOnSlowLink() {
+    const platform = createTestPlatform();
+    const { handleRequest } = platform.server;
+    platform.server.handleRequest = request =>
+      request.query.geohash?.split(',').length > 6
+        ? ignoreRequest(request)
+        : handleRequest(request);
+    return startAtTestPosition(platform);
+  }
+
+  test('the tile under the car loads after the first timeout', async () => {
+    const { platform, targets } = await startOnSlowLink();
+    await platform.clock.advanceTime(20_000);
+    expect(targets.isAreaLoaded(TEST_POSITION)).toBe(true);
+  });
+
+  test('the rest of the area follows', async () => {
+    const { platform, targets } = await startOnSlowLink();
+    await platform.clock.advanceTime(5 * MINUTE_MS);
+    const edgePoints = [0, 90, 180, 270].map(bearingDeg =>
+      movePoint(TEST_POSITION, bearingDeg, 50_000)
+    );
+    expect(edgePoints.every(targets.isAreaLoaded)).toBe(true);
+  });
 });
 
 test('the area loads on both sides of the 180th meridian', async () => {
