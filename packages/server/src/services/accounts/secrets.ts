@@ -12,8 +12,8 @@ const TOKEN_BYTE_COUNT = 32;
 const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const RESET_CODE_ALPHABET = '0123456789';
 
-// Argon2 shares libuv's four threads with tile compression. Leaving two free
-// keeps a burst of sign-ins from delaying tile reads.
+// Argon2 shares libuv's four threads with DNS lookups. Leaving two free keeps a
+// burst of sign-ins from timing out new database connections.
 const limitConcurrency = pLimit(2);
 
 /** Hashes a low-entropy secret: a password or a reset code. */

@@ -2,7 +2,7 @@
 // hidden ones, in that order.
 
 import type { ModerationCamera } from '@highbeam/shared';
-import { count, desc, eq, ne } from 'drizzle-orm';
+import { count, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
 import { equalsAny } from '../../db/conditions';
 import { cameras, isDisputed, problems } from '../../db/schema';
@@ -10,7 +10,7 @@ import { selectCamerasWithSubmitter } from '../reports/cameraRows';
 import { serializeCameraDetail } from '../reports/serializers';
 
 /** Bounds the response. Further cameras appear as these are dealt with. */
-export const MAX_SECTION_LENGTH = 200;
+const MAX_SECTION_LENGTH = 200;
 
 /** A camera can occur more than once in the result. */
 async function selectQueueRows(database: Queryable) {
@@ -32,14 +32,26 @@ async function selectQueueRows(database: Queryable) {
   return sections.flat();
 }
 
+/** Looks up each camera by index; `= any(cameraIds)` would scan the table. */
 function countProblems(database: Queryable, cameraIds: string[]) {
-  const { cameraId, kind, limitKmh } = problems;
-  return database
-    .select({ cameraId, kind, limitKmh, count: count() })
+  const { kind, limitKmh } = problems;
+  const cameraId = sql<string>`queued.id`;
+  const groups = database
+    .select({ kind, limitKmh, count: count().as('problem_count') })
     .from(problems)
-    .where(equalsAny(cameraId, cameraIds))
-    .groupBy(cameraId, kind, limitKmh)
-    .orderBy(desc(count()), kind, limitKmh);
+    .where(eq(problems.cameraId, cameraId))
+    .groupBy(kind, limitKmh)
+    .as('problem_groups');
+  return database
+    .select({
+      cameraId,
+      kind: groups.kind,
+      limitKmh: groups.limitKmh,
+      count: groups.count,
+    })
+    .from(sql`unnest(${sql.param(cameraIds)}::uuid[]) as queued (id)`)
+    .crossJoinLateral(groups)
+    .orderBy(desc(groups.count), groups.kind, groups.limitKmh);
 }
 
 export async function listModerationQueue(

@@ -51,7 +51,7 @@ export async function lockVisibleCamera(
   return camera;
 }
 
-/** Most votes change no field that a tile carries, and so cause no reload. */
+/** A change to no field that tiles carry, such as the note, causes no reload. */
 function markCameraChanged(
   { markTileChanged }: WriteScope,
   previous: CameraRow,

@@ -1,9 +1,8 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { lookup } from 'node:dns/promises';
 import { expect, test } from 'vitest';
 import { hashSecret, verifySecret } from '../secrets';
 
-test('compression does not queue behind a burst of password checks', async () => {
+test('a host lookup does not queue behind a burst of password checks', async () => {
   const storedHash = await hashSecret('password');
   let finishedCount = 0;
   const checks = Array.from({ length: 20 }, async () => {
@@ -12,7 +11,7 @@ test('compression does not queue behind a burst of password checks', async () =>
   });
   await checks[0];
 
-  await promisify(gzip)('tile');
+  await lookup('localhost');
 
   expect(finishedCount).toBeLessThan(checks.length / 2);
   await Promise.all(checks);
