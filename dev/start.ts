@@ -23,7 +23,7 @@ try {
     });
   }
   console.log(`\nHighbeam is running at ${devServer.urls.join(' and ')}`);
-  console.log('Open it and press "Hear a first alert". Ctrl-C stops it.');
+  console.log('Open it in a browser. Ctrl-C stops it.');
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

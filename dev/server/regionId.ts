@@ -3,6 +3,7 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { PRACTICE_TOWN_PATH } from '../town/practiceTown';
+import { CACHE_DIRECTORY } from './paths';
 
 export const DEFAULT_REGION_ID = 'town';
 
@@ -23,4 +24,12 @@ function getFileId(filePath: string): string {
 export function getRegionId(filePath: string, isSeeded: boolean): string {
   const fileId = getFileId(path.resolve(filePath));
   return isSeeded ? fileId : `${fileId}_empty`;
+}
+
+export function getDatabaseName(regionId: string): string {
+  return `highbeam_dev_${regionId}`;
+}
+
+export function getRegionDirectory(regionId: string): string {
+  return path.join(CACHE_DIRECTORY, 'regions', regionId);
 }

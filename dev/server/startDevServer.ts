@@ -1,6 +1,5 @@
 // Prepares a region's database, then starts the API server and Vite in front of it.
 
-import path from 'node:path';
 import { createLogger, createServer, mergeConfig, type Logger } from 'vite';
 import { readSettings } from '../../packages/server/src/config/settings';
 import { migrateDatabase } from '../../packages/server/src/db/migrate';
@@ -12,9 +11,13 @@ import { loadRegion } from '../region/loadRegion';
 import { seedDatabase } from '../seed/seedDatabase';
 import { createBackendPlugin } from './backendPlugin';
 import { createInbox } from './inbox';
-import { CACHE_DIRECTORY } from './paths';
 import { createPreviewRegion } from './previewRegion';
-import { DEFAULT_REGION_ID, getRegionId } from './regionId';
+import {
+  DEFAULT_REGION_ID,
+  getDatabaseName,
+  getRegionDirectory,
+  getRegionId,
+} from './regionId';
 
 interface DevServerOptions {
   filePath: string;
@@ -46,16 +49,15 @@ export async function startDevServer({
   // Loading comes first, so that an invalid file leaves no database behind.
   const region = await loadRegion(filePath);
   const id = getRegionId(filePath, isSeeded);
-  const regionDir = path.join(CACHE_DIRECTORY, 'regions', id);
   const databaseUrl =
     id === DEFAULT_REGION_ID
       ? await ensureDevelopmentDatabase()
-      : await ensureDatabase(`highbeam_dev_${id}`);
+      : await ensureDatabase(getDatabaseName(id));
   const settings = readSettings({
     LOG_LEVEL: 'warn',
     ...process.env,
     DATABASE_URL: databaseUrl,
-    REGION_DIR: process.env.VALHALLA_URL ? undefined : regionDir,
+    REGION_DIR: process.env.VALHALLA_URL ? undefined : getRegionDirectory(id),
   });
 
   onStatus(`Preparing ${region.name}…`);

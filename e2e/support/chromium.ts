@@ -5,11 +5,26 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // The address bar's pages would load in every context, and cost as much as the app.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The argument replaces Playwright's own, so these repeat the ones that matter here.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const CHROMIUM_ARGUMENTS = [
   // No host name resolves, so that nothing can leave this machine.
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   // Only WebGL needs the emulated GPU; compositing on it costs far more CPU.
   '--disable-gpu',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
 ];
 
 export function findChromium(): string {

@@ -12,7 +12,7 @@ import { getRoutingSkipReason } from '../../packages/server/test/routingSupport'
 import { createApi, type Api } from './api';
 import { createBrowserMonitor, type BrowserMonitor } from './browserMonitor';
 import { loadPhone, type Phone } from './phone';
-import { createContextOptions, type PhoneOptions } from './phoneOptions';
+import { createPhoneContext, type PhoneOptions } from './phoneContext';
 import { MANIFEST_PATH, type RunManifest } from './runDirectory';
 import {
   startPrimaryServer,
@@ -80,9 +80,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   async openPage({ browser, browserMonitor, server: primaryServer }, use) {
     const contexts: BrowserContext[] = [];
     await use(async ({ server = primaryServer, ...options } = {}) => {
-      const context = await browser.newContext(
-        createContextOptions(server.url, options)
-      );
+      const context = await createPhoneContext(browser, server.url, options);
       contexts.push(context);
       browserMonitor.watchContext(context);
       return context.newPage();

@@ -30,6 +30,14 @@ export async function loadPhone(page: Page, isDriveModeOn: boolean) {
     getMarker: (id: string) => map.locator(`[data-marker-id="${id}"]`),
     getMapViewport: async (): Promise<MapViewport> =>
       JSON.parse((await map.getAttribute('data-viewport'))!),
+    /** Holds the mouse on the map until the app reacts by covering it. */
+    async longPressMap(position: { x: number; y: number }) {
+      const pressedMap = await map.elementHandle();
+      await map.hover({ position });
+      await page.mouse.down();
+      await pressedMap!.waitForElementState('hidden');
+      await page.mouse.up();
+    },
     checkAccessibility: () => checkAccessibility(page),
     saveScreenshot: (name: string) => saveScreenshot(page, name),
   };

@@ -53,7 +53,12 @@ async function servePreview(
     logLevel: 'silent',
     plugins: [backendPlugin],
     build: { outDir: BUILD_DIRECTORY },
-    preview: { host: '127.0.0.1', port: 0 },
+    preview: {
+      host: '127.0.0.1',
+      port: 0,
+      // Stops Vite from compressing the bundle again for every phone.
+      headers: { 'Content-Encoding': 'identity' },
+    },
   });
   return {
     url: new URL(previewServer.resolvedUrls!.local[0]).origin,

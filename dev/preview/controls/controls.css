@@ -7,7 +7,7 @@
     Inter,
     system-ui,
     sans-serif;
-  accent-color: var(--accentFill);
+  accent-color: var(--accent);
 }
 
 :where(.themed *) {

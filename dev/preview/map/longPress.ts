@@ -41,5 +41,9 @@ export function addLongPressListener(
     // A held finger also raises this event, but not with the secondary button.
     if (originalEvent.button === 2) reportPress(lngLat);
   });
+  map.on('mouseup', ({ originalEvent }) => {
+    // react-native-web warns about the release of a button whose press it ignored.
+    if (originalEvent.button !== 0) originalEvent.stopPropagation();
+  });
   for (const eventName of CANCELLING_EVENTS) map.on(eventName, cancelPress);
 }

@@ -43,7 +43,9 @@
   background: light-dark(#ffffffd9, #1b222bd9);
   color: light-dark(#4a4d55, #c9d1de);
   font:
-    10px/14px system-ui,
+    10px/14px -apple-system,
+    Inter,
+    system-ui,
     sans-serif;
   pointer-events: none;
 }

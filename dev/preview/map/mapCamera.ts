@@ -110,7 +110,6 @@ export function createCameraController(
       pendingFit?.();
     },
     handleResize() {
-      // A screen that another one covers has no size; its map keeps the last one.
       if (map.getContainer().clientHeight === 0) return;
       map.resize();
       pendingFit?.();

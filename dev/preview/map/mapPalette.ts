@@ -16,7 +16,7 @@ const DAY_PALETTE = {
   rail: '#B9BAC0',
   path: '#C4BDAE',
   minorRoad: '#FFFFFF',
-  minorRoadCasing: '#D8D5CE',
+  minorRoadCasing: '#D0CCC3',
   majorRoad: '#FFF2BD',
   majorRoadCasing: '#E6CD85',
   motorway: '#FFD37A',

@@ -1,4 +1,4 @@
-// Builds the MapLibre style: the base map, with the route line under its labels.
+// Builds the MapLibre style: the base map, with the route line on top.
 
 import type { LineLayerSpecification, StyleSpecification } from 'maplibre-gl';
 import type { MapViewProps } from '../../../packages/mobile/src/platform/mapTypes';
@@ -58,7 +58,8 @@ export function createMapStyle({
     };
     style.layers.push(
       ...createGroundLayers(palette),
-      ...createRoadLayers(palette)
+      ...createRoadLayers(palette),
+      ...createLabelLayers(palette)
     );
   }
   if (routeLine) {
@@ -72,6 +73,5 @@ export function createMapStyle({
       createRouteLayer('route', routeLine.color, 6)
     );
   }
-  if (hasBaseMap) style.layers.push(...createLabelLayers(palette));
   return style;
 }

@@ -48,6 +48,8 @@ export function mountMap(options: MountOptions): MountedMap {
     attributionControl: false,
     trackResize: false,
     maxPitch: 0,
+    // The right mouse button makes a long press instead.
+    dragRotate: false,
     fadeDuration: isAnimated ? 200 : 0,
   });
   const camera = createCameraController(map, isAnimated);

@@ -44,3 +44,14 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* On a phone, a screen that another one covers keeps its layout. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* On a phone, a switch's thumb stays white when it is on. */
+#app div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -140,11 +140,14 @@ export function startPhone(region: PreviewRegion): SimulatedPhone {
     async fastForwardUntil(isDone) {
       const wasFrozen = clock.getState().frozenAtMs !== null;
       clock.setFrozen(true);
+      // Painting the frames in between would cost more than running the app.
+      document.body.style.opacity = '0';
       await platform.network.waitForIdle();
       while (!isDone()) {
         clock.runNextTimer();
         await platform.network.waitForIdle();
       }
+      document.body.style.opacity = '';
       clock.setFrozen(wasFrozen);
     },
     restartApp(launch) {

@@ -49,8 +49,15 @@ export function createSimulatedClock(savedState?: ClockState): SimulatedClock {
   }
 
   function fireTimer(timer: Timer) {
-    if (timer.intervalMs === undefined) timers.delete(timer);
-    else timer.dueAtMs = now() + timer.intervalMs;
+    if (timer.intervalMs === undefined) {
+      timers.delete(timer);
+    } else {
+      // A late interval keeps its phase, and drops the calls that it missed.
+      const missedCount = Math.floor(
+        (now() - timer.dueAtMs) / timer.intervalMs
+      );
+      timer.dueAtMs += (missedCount + 1) * timer.intervalMs;
+    }
     scheduleNativeTimeout();
     timer.callback();
   }

@@ -96,8 +96,8 @@ export function createNetwork(store: PhoneStore): SimulatedNetwork {
     async waitForIdle() {
       do {
         await Promise.all(pendingOperations);
-        // A new task runs after the promise chains that may start another request.
-        await scheduler.postTask(() => {});
+        // Resumes after the promise chains that may start another request.
+        await scheduler.yield();
       } while (pendingOperations.size > 0);
     },
   };

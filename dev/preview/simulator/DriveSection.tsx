@@ -28,6 +28,8 @@ export function DriveSection() {
 
   function selectDrive(event: ChangeEvent<HTMLSelectElement>) {
     clearError();
+    // The app would otherwise reroute to the previous drive's destination.
+    if (regionDrive?.destination) runtime.services.routes.setActiveRoute(null);
     player.loadDrive(
       region.drives.find(({ id }) => id === event.target.value)!
     );
@@ -100,6 +102,11 @@ export function DriveSection() {
       </div>
       {isPlaying && !isDriveModeOn && (
         <p className="notice">Start drive mode in the app to hear alerts.</p>
+      )}
+      {progress === 1 && isDriveModeOn && (
+        <p className="secondary">
+          A camera that has just alerted stays silent for five minutes.
+        </p>
       )}
       <div className="button-row">
         <button

@@ -29,9 +29,18 @@ export function PhoneToolbar({
   onToggleDark,
   onRotate,
 }: PhoneToolbarProps) {
-  const { store, restartApp } = usePhone().phone;
+  const { phone, runtime } = usePhone();
+  const { store, restartApp } = phone;
   const isLocked = usePhoneState(state => state.screen === 'locked');
   const isSoundOn = usePhoneState(state => state.isSoundOn);
+
+  function toggleDark() {
+    onToggleDark();
+    // Not every browser passes the page's colour scheme on to an iframe.
+    runtime.services.settings.updateSettings({
+      theme: isDark ? 'light' : 'dark',
+    });
+  }
 
   return (
     <div className="phone-toolbar">
@@ -44,7 +53,7 @@ export function PhoneToolbar({
       <ToolbarButton
         icon={isDark ? 'sun' : 'moon'}
         label={isDark ? 'Light' : 'Dark'}
-        onClick={onToggleDark}
+        onClick={toggleDark}
       />
       <ToolbarButton
         icon={isSoundOn ? 'volumeOff' : 'volume'}

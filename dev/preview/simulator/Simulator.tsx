@@ -17,7 +17,6 @@ export function Simulator() {
   const [isDark, setIsDark] = useState(
     () => matchMedia('(prefers-color-scheme: dark)').matches
   );
-  // The phone's iframe inherits this as its preferred colour scheme.
   const colorScheme = isDark ? 'dark' : 'light';
 
   return (

@@ -86,6 +86,8 @@ body {
 .system-bars {
   display: grid;
   align-content: space-between;
+  outline: 2px solid var(--ink);
+  outline-offset: -1px;
   color: var(--text);
   pointer-events: none;
 }

@@ -1,7 +1,11 @@
-// Turns a spec's options for a phone into the options of its browser context.
+// Creates the browser context of one phone, from a spec's options.
 
 import type { LatLng } from '@highbeam/shared';
-import type { BrowserContextOptions } from '@playwright/test';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+} from '@playwright/test';
 import {
   GRANTED_PERMISSIONS,
   INITIAL_DEVICE_STATE,
@@ -40,7 +44,16 @@ export interface PhoneOptions extends DeviceOptions, DisplayOptions {
   server?: AppServer;
 }
 
-export function createContextOptions(
+/** Runs in the browser, before each page's own scripts. */
+function storeOnFirstLoad({ key, value }: { key: string; value: string }) {
+  if (location.protocol !== 'http:' || localStorage.getItem('hasLoaded'))
+    return;
+  localStorage.setItem('hasLoaded', 'true');
+  localStorage.setItem(key, value);
+}
+
+export async function createPhoneContext(
+  browser: Browser,
   origin: string,
   {
     isFreshInstall = false,
@@ -54,7 +67,7 @@ export function createContextOptions(
     hasTouch,
     ...deviceOptions
   }: Omit<PhoneOptions, 'server' | 'isDriveModeOn'>
-): BrowserContextOptions {
+): Promise<BrowserContext> {
   const defaultPermissions = isFreshInstall
     ? INITIAL_DEVICE_STATE.permissions
     : GRANTED_PERMISSIONS;
@@ -76,18 +89,16 @@ export function createContextOptions(
       },
     },
   };
-  const localStorage = [
-    {
-      name: getSavedPhoneKey(TEST_REGION_ID),
-      value: JSON.stringify(savedPhone),
-    },
-  ];
-  return {
+  const context = await browser.newContext({
     baseURL: origin,
     colorScheme,
     viewport,
     deviceScaleFactor,
     hasTouch,
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
-  };
+  });
+  await context.addInitScript(storeOnFirstLoad, {
+    key: getSavedPhoneKey(TEST_REGION_ID),
+    value: JSON.stringify(savedPhone),
+  });
+  return context;
 }
