@@ -1,5 +1,5 @@
 // Traces one side street from a road, along the street grid, until it joins
-// another road or runs out of room.
+// another road or has no clearance to continue.
 
 import type { Random } from '../random';
 import {
@@ -87,7 +87,7 @@ function hasClearance(
   );
 }
 
-/** Returns null when there is no room for a street from `start` along `startAngle`. */
+/** Returns null when no street fits from `start` along `startAngle`. */
 export function traceStreet(
   network: PointIndex<NetworkVertex>,
   start: Point,
