@@ -46,12 +46,11 @@ export const FAULTS: Fault[] = [
 ];
 
 export interface FaultInjector extends Backend {
-  /** The share of requests that fail, from 0 to 1. */
-  faultRate: number;
   /** The name of each fault that hit a queued write, in order. */
   writeFaultNames: string[];
 }
 
+/** `faultRate` is the share of requests that fail, from 0 to 1. Sign-in never fails. */
 export function createFaultInjector(
   backend: Backend,
   seed: number,
@@ -62,17 +61,13 @@ export function createFaultInjector(
   const writeRandom = createRandom(seed + 2);
 
   const injector: FaultInjector = {
-    faultRate,
     writeFaultNames: [],
     acceptSocket: backend.acceptSocket,
     async handleRequest(request) {
       const isQueuedWrite =
         request.method !== 'GET' && !request.path.startsWith('/auth/');
       const random = isQueuedWrite ? writeRandom : readRandom;
-      if (
-        request.path === '/auth/login' ||
-        random.nextFloat() >= injector.faultRate
-      ) {
+      if (request.path === '/auth/login' || random.nextFloat() >= faultRate) {
         return backend.handleRequest(request);
       }
       const fault = random.pickItem(FAULTS);

@@ -31,6 +31,7 @@ const PUBLIC_CAMERA_COUNT = 12;
 const FAULT_RATE = 0.3;
 const DISRUPTION_RATE = 0.2;
 const STEP_MS = 4000;
+const MAX_DRAIN_STEP_COUNT = 500;
 
 async function insertPublicCameras({ context }: TestServer): Promise<string[]> {
   const [owner] = await insertUsers(context.database, 1);
@@ -151,15 +152,15 @@ export async function runWithFaults(
     await advanceOneStep();
   }
 
-  injector.faultRate = 0;
+  const getContributions = () => app.contributions.store.getState();
   let unsentWriteCount = 0;
-  // A restart ends any back-off and any request that is still waiting to time out.
-  app = await startServices(app.platform.restartApp());
   for (const user of users) {
     await signIn(user);
-    await advanceOneStep();
-    const { failedWrites, queuedWriteCount } =
-      app.contributions.store.getState();
+    for (let stepCount = 0; stepCount < MAX_DRAIN_STEP_COUNT; stepCount++) {
+      await advanceOneStep();
+      if (getContributions().queuedWriteCount === 0) break;
+    }
+    const { failedWrites, queuedWriteCount } = getContributions();
     refusalReasons.push(...failedWrites.map(({ reason }) => reason));
     unsentWriteCount += queuedWriteCount;
   }

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { createServices } from '../src/services/createServices';
 import type { Services } from '../src/services/types';
 import { buildUser, TEST_POSITION } from './fixtures';
+import { acceptReports } from './serverStubs';
 import { flushPromises } from './testClock';
 import { createTestPlatform, type TestPlatform } from './testPlatform';
 
@@ -54,6 +55,19 @@ export async function startAtTestPosition(
 export async function startSignedIn(platform = createTestPlatform()) {
   const app = await startAtTestPosition(platform);
   return { ...app, ...(await signInTestUser(platform, app)) };
+}
+
+export async function startAcceptingReports() {
+  const app = await startSignedIn();
+  acceptReports(app.platform.server);
+  return app;
+}
+
+/** Lists the route of each request that the write queue has made, in order. */
+export function listWriteRoutes({ network }: TestPlatform): string[] {
+  return network.requests
+    .filter(({ method, path }) => method !== 'GET' && !path.startsWith('/auth'))
+    .map(({ method, path }) => `${method} ${path}`);
 }
 
 /** Lists the requests made to `route`, which is "METHOD /path". */

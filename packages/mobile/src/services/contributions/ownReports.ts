@@ -11,25 +11,16 @@ import type { QueuedWrite } from '../storage/schema';
 import type { ContributionState, OwnReport } from '../types';
 import type { AccountRows } from './accountStore';
 
-function describeSentReport({
-  id,
-  type,
-  lat,
-  lng,
-  directionDeg,
-  note,
-  upVotes,
-  downVotes,
-}: Camera | RoadEvent) {
+function describeSentReport(report: Camera | RoadEvent) {
   return {
-    id,
-    type,
-    lat,
-    lng,
-    directionDeg,
-    note,
-    upVotes,
-    downVotes,
+    id: report.id,
+    type: report.type,
+    lat: report.lat,
+    lng: report.lng,
+    directionDeg: report.directionDeg,
+    note: report.note,
+    upVotes: report.upVotes,
+    downVotes: report.downVotes,
     hasQueuedEdit: false,
   };
 }

@@ -14,7 +14,10 @@ import { createLiveSocket } from './liveSocket';
 import type { TileCache } from './tileCache';
 import type { TileDemand } from './tileDemand';
 
-const MAX_TILE_AGE_MS = 15 * MINUTE_MS;
+const MAX_TILE_AGES_MS: Record<TileKind, number> = {
+  cameras: 30 * MINUTE_MS,
+  events: 15 * MINUTE_MS,
+};
 const POLL_INTERVALS_MS: Record<TileKind, number> = {
   cameras: 5 * MINUTE_MS,
   events: 30_000,
@@ -64,7 +67,7 @@ export function createTileSync(
     const getMaxAgeMs = (tileId: string) =>
       polledTileIds.includes(tileId)
         ? POLL_INTERVALS_MS[kind]
-        : MAX_TILE_AGE_MS;
+        : MAX_TILE_AGES_MS[kind];
     const { planRequest } = loaders[kind];
     return (
       planRequest({ tileIds: areaTileIds, getMaxAgeMs }) ??

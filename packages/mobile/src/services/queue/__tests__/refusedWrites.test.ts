@@ -1,12 +1,10 @@
 import { buildCamera, buildReport } from '../../../../test/fixtures';
-import {
-  acceptReports,
-  buildErrorResponse,
-} from '../../../../test/serverStubs';
+import { buildErrorResponse } from '../../../../test/serverStubs';
 import { flushPromises } from '../../../../test/testClock';
 import {
   listNearbyIds,
   listRequests,
+  startAcceptingReports,
   startServices,
   startSignedIn,
 } from '../../../../test/testServices';
@@ -17,8 +15,7 @@ const NOT_COVERED = buildErrorResponse('not_covered', {
 
 /** Queues `reports` offline, then reconnects to a server that refuses cameras. */
 async function replayReports(response, reports = [buildReport()]) {
-  const app = await startSignedIn();
-  acceptReports(app.platform.server);
+  const app = await startAcceptingReports();
   app.platform.server.stubRoute('POST /cameras', response);
   app.platform.network.setConnected(false);
   for (const report of reports) await app.contributions.submitReport(report);

@@ -4,12 +4,13 @@ import {
   buildReport,
   TEST_POSITION,
 } from '../../../../test/fixtures';
-import { acceptReports, delayNextResponse } from '../../../../test/serverStubs';
+import { delayNextResponse } from '../../../../test/serverStubs';
 import { flushPromises } from '../../../../test/testClock';
 import { createTestPlatform } from '../../../../test/testPlatform';
 import {
   listNearbyIds,
   startAtTestPosition,
+  startAcceptingReports,
   startServices,
   startSignedIn,
 } from '../../../../test/testServices';
@@ -22,8 +23,7 @@ function recordNearbyCounts(app) {
 }
 
 async function startWithSentReport() {
-  const app = await startSignedIn();
-  acceptReports(app.platform.server);
+  const app = await startAcceptingReports();
   const report = buildReport();
   await app.contributions.submitReport(report);
   await flushPromises();
@@ -89,8 +89,7 @@ describe('a new report', () => {
   test.each(['fixed', 'police'])(
     'of type %s shows once at every revision while it is sent',
     async type => {
-      const app = await startSignedIn();
-      acceptReports(app.platform.server);
+      const app = await startAcceptingReports();
       const counts = recordNearbyCounts(app);
 
       await app.contributions.submitReport(buildReport({ type }));
@@ -101,8 +100,7 @@ describe('a new report', () => {
   );
 
   test('outlasts a tile response that predates it', async () => {
-    const app = await startSignedIn();
-    acceptReports(app.platform.server);
+    const app = await startAcceptingReports();
     const releaseResponse = delayNextResponse(
       app.platform.server,
       'GET /cameras'

@@ -145,7 +145,7 @@ describe('on a full disk', () => {
     await startAtTestPosition(platform);
 
     platform.storage.capacityCharacters = Infinity;
-    await platform.clock.advanceTime(16 * 60_000);
+    await platform.clock.advanceTime(31 * 60_000);
 
     const app = await startServices(
       platform.restartApp({ isConnected: false })
