@@ -3,7 +3,7 @@
 
 import {
   createTileIndex,
-  listTilesAround,
+  getBoundsAround,
   listTilesInBounds,
   type Bounds,
   type LatLng,
@@ -74,6 +74,15 @@ export function createTileLayer<Item extends TileRecord>({
     else void removeTile(tileId);
   }
 
+  function parseTilesInBounds(bounds: Bounds): void {
+    if (unparsedTileIds.size === 0) return;
+    const tileIds =
+      countTilesInBounds(bounds) <= MAX_LISTED_TILE_COUNT
+        ? listTilesInBounds(bounds)
+        : [...unparsedTileIds];
+    tileIds.forEach(parseTile);
+  }
+
   function findParsedEntry(id: string) {
     for (const { records, targets } of parsedTiles.values()) {
       const recordIndex = records.findIndex(record => record.id === id);
@@ -111,15 +120,11 @@ export function createTileLayer<Item extends TileRecord>({
     findRecord: id => findEntry(id)?.record ?? null,
     findTarget: id => findEntry(id)?.target ?? null,
     findInRadius(center, radiusM) {
-      if (unparsedTileIds.size > 0)
-        listTilesAround(center, radiusM).forEach(parseTile);
+      parseTilesInBounds(getBoundsAround(center, radiusM));
       return index.findInRadius(center, radiusM);
     },
     findInBounds(bounds) {
-      const isSmall = countTilesInBounds(bounds) <= MAX_LISTED_TILE_COUNT;
-      (isSmall ? listTilesInBounds(bounds) : [...unparsedTileIds]).forEach(
-        parseTile
-      );
+      parseTilesInBounds(bounds);
       return index.findInBounds(bounds);
     },
     findInTiles(tileIds) {
