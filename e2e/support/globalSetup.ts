@@ -1,6 +1,7 @@
 // Runs once: builds the preview, and imports the practice town into new databases.
 
-import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import type { FullConfig } from '@playwright/test';
 import { build, mergeConfig } from 'vite';
 import {
@@ -46,11 +47,13 @@ async function importTown(
 }
 
 /** Keeps only the directories in which failed tests left their screenshots. */
-async function removeRunFiles(outputDirectory: string): Promise<void> {
-  await mkdir(outputDirectory, { recursive: true });
-  const entries = await readdir(outputDirectory, { withFileTypes: true });
-  const hasFailures = entries.some(entry => entry.isDirectory());
-  await rm(hasFailures ? SETUP_DIRECTORY : RUN_DIRECTORY, {
+function removeRunFiles(outputDirectory: string): void {
+  const hasFailures =
+    existsSync(outputDirectory) &&
+    readdirSync(outputDirectory, { withFileTypes: true }).some(entry =>
+      entry.isDirectory()
+    );
+  rmSync(hasFailures ? SETUP_DIRECTORY : RUN_DIRECTORY, {
     recursive: true,
     force: true,
   });
@@ -61,7 +64,8 @@ export default async function setUpRun(config: FullConfig) {
 
   async function tearDownRun() {
     for (const database of databases) await database.drop();
-    await removeRunFiles(config.projects[0].outputDir);
+    // Playwright still writes to the output directory after the teardown.
+    process.once('exit', () => removeRunFiles(config.projects[0].outputDir));
   }
 
   try {

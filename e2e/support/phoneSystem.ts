@@ -8,9 +8,13 @@ import type {
 } from '../../dev/preview/phone/phoneState';
 import type { PermissionStatus } from '../../packages/mobile/src/platform/types';
 
-/** Resolves once the app has started and its first requests are answered. */
+/** Resolves once the first screen is shown and the app's first requests are answered. */
 export async function waitForApp(page: Page): Promise<void> {
-  await page.waitForFunction(() => window.phone !== undefined);
+  await page.waitForFunction(
+    () =>
+      document.getElementById('app')?.textContent &&
+      !document.querySelector('[data-testid=map]:not([data-viewport])')
+  );
   await page.evaluate(async () => {
     const { runtime, platform } = window.phone!;
     await runtime;

@@ -57,7 +57,9 @@ export function mountMap(options: MountOptions): MountedMap {
   resizeObserver.observe(container);
 
   // Browser tests read the two data attributes.
-  map.on('render', () => (container.dataset.isIdle = 'false'));
+  for (const eventName of ['move', 'dataloading', 'render'] as const) {
+    map.on(eventName, () => (container.dataset.isIdle = 'false'));
+  }
   map.on('idle', () => (container.dataset.isIdle = 'true'));
   function reportViewport() {
     const viewport = getViewport(map);
