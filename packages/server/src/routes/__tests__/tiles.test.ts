@@ -84,6 +84,14 @@ test.each([5, 6, 7])(
   }
 );
 
+test('several tiles, some of them empty, make one list', async () => {
+  const other = allocateTile();
+  const first = await insertCamera(writer, position);
+  const second = await insertCamera(writer, other.position);
+  const ids = await listCameraIds(`zzzz,${other.tile},0000,${tile}`);
+  expect(ids.sort()).toEqual([first.id, second.id].sort());
+});
+
 test('overlapping and repeated prefixes list a camera once', async () => {
   const { id, geohash } = await insertCamera(writer, position);
   expect(await listCameraIds(`${tile},${geohash},${tile}`)).toEqual([id]);

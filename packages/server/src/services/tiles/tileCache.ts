@@ -1,55 +1,54 @@
-// A bounded cache of encoded tile responses. Each invalidation increments a
+// A bounded cache of tile responses or fragments. Each invalidation increments a
 // version, and an entry is valid only while none of its tiles has changed since
-// the version at which its query started. A write that races a fill therefore
+// the version at which its load started. A write that races a fill therefore
 // invalidates that fill.
 
 import { LRUCache } from 'lru-cache';
-import type { TilePayload } from './tilePayload';
+import type { TileFragment } from './tileFragments';
 
 // Estimates of the heap that an entry occupies besides its body.
 const ENTRY_OVERHEAD_BYTES = 800;
 const TILE_KEY_OVERHEAD_BYTES = 64;
 
-export interface TileCacheLimits {
+interface TileCacheLimits {
   maxSizeBytes: number;
-  maxChangedTileCount: number;
+  /** The cache is emptied when this many tiles have changed. */
+  maxChangedTileCount?: number;
 }
 
-const DEFAULT_LIMITS: TileCacheLimits = {
-  maxSizeBytes: 96 * 1024 * 1024,
-  maxChangedTileCount: 100_000,
-};
-
-interface TileSource {
+interface TileSource<Payload> {
   listTileKeys(): string[];
-  loadPayload(): Promise<TilePayload>;
+  loadPayload(): Promise<Payload>;
 }
 
-interface CacheEntry {
+interface CacheEntry<Payload> {
   version: number;
   tileKeys: string[];
-  payload: Promise<TilePayload>;
+  payload: Promise<Payload>;
 }
 
-export interface TileCache {
+export interface TileCache<Payload> {
   /** Concurrent misses of one `key` share a single call to `loadPayload`. */
   getPayload(
     key: string,
     nowMs: number,
-    source: TileSource
-  ): Promise<TilePayload>;
+    source: TileSource<Payload>
+  ): Promise<Payload>;
   invalidateTile(tileKey: string): void;
   invalidateAll(): void;
 }
 
-export function createTileCache(limits = DEFAULT_LIMITS): TileCache {
-  const entries = new LRUCache<string, CacheEntry>({
-    maxSize: limits.maxSizeBytes,
+export function createTileCache<Payload extends TileFragment>({
+  maxSizeBytes,
+  maxChangedTileCount = 100_000,
+}: TileCacheLimits): TileCache<Payload> {
+  const entries = new LRUCache<string, CacheEntry<Payload>>({
+    maxSize: maxSizeBytes,
   });
   const changeVersions = new Map<string, number>();
   let version = 0;
 
-  function isCurrent(entry: CacheEntry): boolean {
+  function isCurrent(entry: CacheEntry<Payload>): boolean {
     return (
       entry.version === version ||
       entry.tileKeys.every(
@@ -58,7 +57,7 @@ export function createTileCache(limits = DEFAULT_LIMITS): TileCache {
     );
   }
 
-  async function fillEntry(key: string, source: TileSource) {
+  async function fillEntry(key: string, source: TileSource<Payload>) {
     const tileKeys = source.listTileKeys();
     const entry = { version, tileKeys, payload: source.loadPayload() };
     const overheadBytes =
@@ -93,7 +92,7 @@ export function createTileCache(limits = DEFAULT_LIMITS): TileCache {
       return fillEntry(key, source);
     },
     invalidateTile(tileKey) {
-      if (changeVersions.size >= limits.maxChangedTileCount) invalidateAll();
+      if (changeVersions.size >= maxChangedTileCount) invalidateAll();
       version += 1;
       changeVersions.set(tileKey, version);
     },

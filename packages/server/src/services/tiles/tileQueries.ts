@@ -1,23 +1,31 @@
 // Reads the visible cameras and the live events under a set of geohash prefixes.
 // Rows have a total order, so equal contents give equal bytes and equal ETags.
 
+import type { RoadEvent, TileCamera } from '@highbeam/shared';
 import { and, gt, ne } from 'drizzle-orm';
 import type { Database } from '../../db/client';
 import { matchGeohashPrefixes } from '../../db/geohashPrefixes';
 import { cameras, events } from '../../db/schema';
 import { serializeEvent, serializeTileCamera } from '../reports/serializers';
-import type { TileContent } from './tilePayload';
+
+export interface TileItem {
+  geohash: string;
+  resource: TileCamera | RoadEvent;
+  /** Infinity for a camera. */
+  expiresAtMs: number;
+}
 
 export async function queryCameraTiles(
   database: Database,
   prefixes: readonly string[]
-): Promise<TileContent> {
+): Promise<TileItem[]> {
   const rows = await database
     .select({
       id: cameras.id,
       type: cameras.type,
       lat: cameras.lat,
       lng: cameras.lng,
+      geohash: cameras.geohash,
       countryCode: cameras.countryCode,
       limitKmh: cameras.limitKmh,
       directionDeg: cameras.directionDeg,
@@ -32,17 +40,18 @@ export async function queryCameraTiles(
       )
     )
     .orderBy(cameras.geohash, cameras.id);
-  return {
-    document: { cameras: rows.map(serializeTileCamera) },
+  return rows.map(row => ({
+    geohash: row.geohash,
+    resource: serializeTileCamera(row),
     expiresAtMs: Infinity,
-  };
+  }));
 }
 
 export async function queryEventTiles(
   database: Database,
   prefixes: readonly string[],
   now: Date
-): Promise<TileContent> {
+): Promise<TileItem[]> {
   const rows = await database
     .select()
     .from(events)
@@ -53,11 +62,9 @@ export async function queryEventTiles(
       )
     )
     .orderBy(events.geohash, events.id);
-  return {
-    document: { events: rows.map(serializeEvent) },
-    expiresAtMs: rows.reduce(
-      (earliestMs, row) => Math.min(earliestMs, row.expiresAt.getTime()),
-      Infinity
-    ),
-  };
+  return rows.map(row => ({
+    geohash: row.geohash,
+    resource: serializeEvent(row),
+    expiresAtMs: row.expiresAt.getTime(),
+  }));
 }

@@ -14,14 +14,14 @@ function createSource(tileKeys, fields) {
 }
 
 test('concurrent misses share one load', async () => {
-  const cache = createTileCache();
+  const cache = createTileCache({ maxSizeBytes: 10_000 });
   const source = createSource(['a']);
   await Promise.all([1, 2, 3].map(() => cache.getPayload('key', 0, source)));
   expect(source.loadPayload).toHaveBeenCalledTimes(1);
 });
 
 test('a change to another tile keeps an entry', async () => {
-  const cache = createTileCache();
+  const cache = createTileCache({ maxSizeBytes: 10_000 });
   const source = createSource(['a', 'b']);
   await cache.getPayload('key', 0, source);
   cache.invalidateTile('c');
@@ -30,7 +30,7 @@ test('a change to another tile keeps an entry', async () => {
 });
 
 test('a failed load is not cached', async () => {
-  const cache = createTileCache();
+  const cache = createTileCache({ maxSizeBytes: 10_000 });
   const source = createSource(['a']);
   source.loadPayload.mockRejectedValueOnce(new Error('timeout'));
   await expect(cache.getPayload('key', 0, source)).rejects.toThrow('timeout');

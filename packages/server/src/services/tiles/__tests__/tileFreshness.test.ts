@@ -75,6 +75,22 @@ test('a repeated read is served from the cache', async () => {
   }, POLL_OPTIONS);
 });
 
+test('a new combination of cached tiles needs no query', async () => {
+  await readIds();
+  proxy.refuseConnections('pool');
+  await vi.waitFor(
+    () => request(reader.url).get(`/cameras?geohash=${tile}`).expect(200),
+    POLL_OPTIONS
+  );
+});
+
+test('the uncached tiles of a request share one query', async () => {
+  const onAcquire = vi.fn();
+  reader.context.database.$client.on('acquire', onAcquire);
+  await readIds();
+  expect(onAcquire).toHaveBeenCalledTimes(1);
+});
+
 test('both instances give a tile the same ETag', async () => {
   await insertCamera(peer.context.tiles, position);
   await insertCamera(peer.context.tiles, position);
