@@ -4,7 +4,6 @@
 import type { ModerationCamera } from '@highbeam/shared';
 import { count, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Queryable } from '../../db/client';
-import { equalsAny } from '../../db/conditions';
 import { cameras, isDisputed, problems } from '../../db/schema';
 import { selectCamerasWithSubmitter } from '../reports/cameraRows';
 import { serializeCameraDetail } from '../reports/serializers';
