@@ -3,7 +3,6 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
-import { CACHE_DIRECTORY } from '../server/paths';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx'];
 // React Native libraries ship their browser code in files with these extensions.
@@ -18,7 +17,6 @@ export function createViteConfig(): InlineConfig {
   return {
     configFile: false,
     root: import.meta.dirname,
-    cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
     appType: 'mpa',
     plugins: [react()],
     define,

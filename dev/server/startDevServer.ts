@@ -1,5 +1,6 @@
 // Prepares a region's database, then starts the API server and Vite in front of it.
 
+import path from 'node:path';
 import { createLogger, createServer, mergeConfig, type Logger } from 'vite';
 import { readSettings } from '../../packages/server/src/config/settings';
 import { migrateDatabase } from '../../packages/server/src/db/migrate';
@@ -57,7 +58,9 @@ export async function startDevServer({
     LOG_LEVEL: 'warn',
     ...process.env,
     DATABASE_URL: databaseUrl,
-    REGION_DIR: process.env.VALHALLA_URL ? undefined : getRegionDirectory(id),
+    REGION_DIR: process.env.VALHALLA_URL
+      ? undefined
+      : path.join(getRegionDirectory(id), 'routing'),
   });
 
   onStatus(`Preparing ${region.name}…`);
@@ -85,6 +88,8 @@ export async function startDevServer({
   });
   const viteServer = await createServer(
     mergeConfig(createViteConfig(), {
+      // Servers that share a cache invalidate each other's bundled dependencies.
+      cacheDir: path.join(getRegionDirectory(id), 'vite'),
       customLogger: createViteLogger(),
       plugins: [backendPlugin],
       server: {
