@@ -7,8 +7,10 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { ApiError, getErrorMessage } from '../services/apiError';
+import { useExclusiveAction } from './useExclusiveAction';
 
 export function useAccountForm<
   Input extends FieldValues,
@@ -24,21 +26,22 @@ export function useAccountForm<
   });
 
   const submitValidValues = form.handleSubmit(async values => {
+    // The keyboard would cover the spinner and a refusal.
+    Keyboard.dismiss();
     try {
       await sendRequest(values);
     } catch (error) {
       const field = error instanceof ApiError ? error.field : undefined;
       const isFormField = field !== undefined && field in defaultValues;
-      form.setError(isFormField ? (field as Path<Input>) : 'root', {
-        message: getErrorMessage(error),
-      });
+      form.setError(
+        isFormField ? (field as Path<Input>) : 'root',
+        {
+          message: getErrorMessage(error),
+        },
+        { shouldFocus: isFormField }
+      );
     }
   });
 
-  const { isSubmitting } = form.formState;
-  function submitForm() {
-    if (!isSubmitting) void submitValidValues();
-  }
-
-  return { form, submitForm };
+  return { form, submitForm: useExclusiveAction(submitValidValues) };
 }

@@ -36,6 +36,8 @@ export function RootStack() {
     <Stack.Navigator
       screenOptions={{
         animation: 'slide_from_right',
+        // From iOS 26 a swipe anywhere goes back by default, which competes with maps.
+        fullScreenGestureEnabled: false,
         headerShown: false,
         orientation: 'portrait_up',
       }}

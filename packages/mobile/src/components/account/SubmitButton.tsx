@@ -2,17 +2,23 @@
 
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
+import { Keyboard } from 'react-native';
 import { useUser } from '../../hooks/useStores';
 import { Button } from '../common/Button';
 
 export function SubmitButton(props: ComponentProps<typeof Button>) {
   const navigation = useNavigation();
   const user = useUser();
-  if (user) return <Button {...props} />;
-  return (
-    <Button
-      label="Sign in to send"
-      onPress={() => navigation.navigate('SignIn')}
-    />
+
+  function handlePress() {
+    Keyboard.dismiss();
+    if (user) props.onPress();
+    else navigation.navigate('SignIn');
+  }
+
+  return user ? (
+    <Button {...props} onPress={handlePress} />
+  ) : (
+    <Button label="Sign in to send" onPress={handlePress} />
   );
 }

@@ -16,6 +16,8 @@ export function EmailField(props: FieldProps) {
       autoCorrect={false}
       inputMode="email"
       returnKeyType="next"
+      // iOS saves and fills a password under the field of this type.
+      textContentType="username"
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 // A notice with an icon, and optionally the action that resolves it.
 
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   MAX_DRIVING_FONT_SCALE,
   radii,
@@ -37,6 +38,7 @@ export function Banner({
 }: BannerProps) {
   const { background, foreground } = TONE_COLORS[tone];
   const maxFontScale = isFloating ? MAX_DRIVING_FONT_SCALE : undefined;
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <Surface
       role="alert"

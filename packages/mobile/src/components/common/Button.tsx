@@ -7,7 +7,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import { radii, sizes, spacing, type ColorPair } from '../../theme/theme';
+import {
+  MAX_DRIVING_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  type ColorPair,
+} from '../../theme/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { IconComponent } from './icons';
@@ -60,6 +66,7 @@ export function Button({
         variant="rowStrong"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={isLarge ? MAX_DRIVING_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

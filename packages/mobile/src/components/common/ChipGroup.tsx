@@ -36,7 +36,7 @@ export function ChipGroup<Value extends string | number>({
             aria-checked={isSelected}
             color={isSelected ? 'accentFill' : 'grouped'}
             onPress={() => onSelect(option.value)}
-            style={styles.chip}
+            style={[styles.chip, !isStacked && styles.chipInRow]}
           >
             <AppText
               variant="label"
@@ -55,9 +55,8 @@ export function ChipGroup<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
+  chipInRow: { flexGrow: 1, flexShrink: 1 },
   chip: {
-    flexGrow: 1,
-    flexShrink: 1,
     minHeight: sizes.control,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,

@@ -1,7 +1,7 @@
 // Provides `useDialog` and draws its dialog.
 
-import { useCallback, useState, type PropsWithChildren } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useRef, useState, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   DialogContext,
@@ -21,14 +21,19 @@ export function DialogHost({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
   const [pendingDialogs, setPendingDialogs] = useState<PendingDialog[]>([]);
   const dialog = pendingDialogs.at(0);
+  const pendingTitlesRef = useRef(new Set<string>());
 
-  const showDialog = useCallback<ShowDialog>(
-    request =>
-      new Promise(resolve =>
-        setPendingDialogs(dialogs => [...dialogs, { ...request, resolve }])
-      ),
-    []
-  );
+  const showDialog = useCallback<ShowDialog>(async request => {
+    // A double tap requests the same dialog twice.
+    if (pendingTitlesRef.current.has(request.title)) return null;
+    pendingTitlesRef.current.add(request.title);
+    Keyboard.dismiss();
+    const actionId = await new Promise<string | null>(resolve =>
+      setPendingDialogs(dialogs => [...dialogs, { ...request, resolve }])
+    );
+    pendingTitlesRef.current.delete(request.title);
+    return actionId;
+  }, []);
 
   function closeDialog(actionId: string | null) {
     setPendingDialogs(dialogs => dialogs.filter(other => other !== dialog));
@@ -58,7 +63,11 @@ export function DialogHost({ children }: PropsWithChildren) {
             ]}
           >
             <Surface color="floating" isRaised style={styles.card}>
-              <ScrollView contentContainerStyle={styles.content}>
+              <ScrollView
+                alwaysBounceVertical={false}
+                style={styles.scrollView}
+                contentContainerStyle={styles.content}
+              >
                 <AppText role="heading" variant="header">
                   {dialog.title}
                 </AppText>
@@ -97,6 +106,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   card: { width: '100%', maxWidth: 350, flexShrink: 1, borderRadius: radii.xl },
+  // With a ScrollView's default flexGrow, Yoga stretches the card to full height.
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.md },
 });

@@ -64,7 +64,10 @@ export function Row({
       {content}
     </PressableSurface>
   ) : (
-    <View style={styles.row}>{content}</View>
+    // A screen reader reads the texts as one, unless that would hide a control.
+    <View accessible={!trailing} style={styles.row}>
+      {content}
+    </View>
   );
 }
 

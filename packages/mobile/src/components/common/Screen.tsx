@@ -1,15 +1,19 @@
 // The frame of a page: safe areas, a header with Back, and a pinned footer.
 
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { sizes, spacing } from '../../theme/theme';
 import { AppText } from './AppText';
 import { ChevronLeftIcon } from './icons';
@@ -24,9 +28,12 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ title, footer, children }: ScreenProps) {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which SafeAreaView goes on padding.
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.fill, { backgroundColor: colors.page }]}
     >
       <SafeAreaView style={styles.column}>
@@ -71,10 +78,16 @@ export function Screen({ title, footer, children }: ScreenProps) {
 
 /** A `Screen` whose children scroll in one padded column. */
 export function ScrollScreen({ children, ...screenProps }: ScreenProps) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const handleScroll = useScrollToFocusedInput(scrollViewRef);
   return (
     <Screen {...screenProps}>
       <ScrollView
+        ref={scrollViewRef}
         tabIndex={0}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

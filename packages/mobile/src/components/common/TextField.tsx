@@ -3,6 +3,7 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing, typography } from '../../theme/theme';
 import { AppText } from './AppText';
 import { EyeIcon, EyeOffIcon } from './icons';
@@ -31,6 +32,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const focusColor = isFocused ? colors.accent : colors.transparent;
+  useAnnouncement(isFocused ? error : undefined);
   return (
     <View style={styles.field}>
       <AppText variant="label">{label}</AppText>
@@ -44,11 +46,16 @@ export function TextField({
         <TextInput
           {...inputProps}
           aria-label={label}
+          accessibilityHint={error ?? hint}
           keyboardAppearance={scheme}
           onBlur={() => setIsFocused(false)}
           onFocus={() => setIsFocused(true)}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={isPassword && !isRevealed}
+          // The keyboard stays open on the way to the next field.
+          submitBehavior={
+            inputProps.returnKeyType === 'next' ? 'submit' : undefined
+          }
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

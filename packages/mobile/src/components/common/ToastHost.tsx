@@ -5,7 +5,12 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../context/RuntimeContext';
-import { radii, sizes, spacing } from '../../theme/theme';
+import {
+  MAX_DRIVING_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../theme/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -45,7 +50,12 @@ export function ToastHost() {
     >
       <Surface role="status" color="toast" isRaised style={styles.toast}>
         <Icon icon={tone ? TONE_ICONS[tone] : InfoIcon} color="white" />
-        <AppText variant="label" color="white" style={styles.message}>
+        <AppText
+          variant="label"
+          color="white"
+          maxFontSizeMultiplier={MAX_DRIVING_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (

@@ -75,6 +75,7 @@ function EnterCodeForm({
         label="Code"
         autoComplete="one-time-code"
         inputMode="numeric"
+        returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <NewPasswordField label="New password" onSubmitEditing={submitForm} />

@@ -56,7 +56,10 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
         onSubmitEditing={() => form.setFocus('email')}
       />
       <EmailField onSubmitEditing={() => form.setFocus('password')} />
-      <NewPasswordField onSubmitEditing={submitForm} />
+      <NewPasswordField
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('inviteCode')}
+      />
       <FormTextField
         name="inviteCode"
         label="Invite code (optional)"
