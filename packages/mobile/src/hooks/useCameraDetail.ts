@@ -4,7 +4,7 @@ import type { CameraDetail, CameraTarget } from '@highbeam/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
-import { ApiError } from '../services/apiError';
+import { hasErrorCode } from '../services/apiError';
 import { useContributions, useIsOnline } from './useStores';
 import { useTargetQuery } from './useTargetQuery';
 
@@ -40,7 +40,8 @@ export function useCameraDetail(cameraId: string) {
     placeholderData: keepPreviousData,
   });
 
-  const isRemoved = error instanceof ApiError && error.code === 'not_found';
-  const camera = detail ? convertToTarget(detail) : cachedCamera;
+  const isRemoved = hasErrorCode(error, 'not_found');
+  const camera =
+    detail && !cachedCamera?.isQueued ? convertToTarget(detail) : cachedCamera;
   return { camera, detail, error, isRemoved, refetch };
 }

@@ -22,8 +22,10 @@ export function useSessionNavigation(
   isMapMounted: boolean
 ): void {
   const { invites, session, toasts } = useRuntime().services;
-  const isSignedIn = useUser() !== null;
-  const inviteCode = useStore(invites.store, state => state.receivedCode);
+  const nickname = useUser()?.nickname;
+  const isSignedIn = nickname !== undefined;
+  // Each link gives a new state object, also when its code is the same.
+  const invite = useStore(invites.store);
 
   useEffect(() => {
     if (!isMapMounted) return;
@@ -39,12 +41,13 @@ export function useSessionNavigation(
     const firstIndex = routes.findIndex(route =>
       ACCOUNT_SCREEN_NAMES.includes(route.name)
     );
-    if (firstIndex > 0)
-      navigation.dispatch(StackActions.pop(routes.length - firstIndex));
-  }, [isMapMounted, isSignedIn, navigation]);
+    if (firstIndex === -1) return;
+    navigation.dispatch(StackActions.pop(routes.length - firstIndex));
+    toasts.showToast({ message: `Signed in as ${nickname}`, tone: 'success' });
+  }, [isMapMounted, isSignedIn, navigation, nickname, toasts]);
 
   useEffect(() => {
-    if (!isMapMounted || inviteCode === null) return;
+    if (!isMapMounted || invite.receivedCode === null) return;
     if (session.store.getState().user) {
       toasts.showToast({
         message: 'You already have an account, so you don’t need this invite.',
@@ -52,10 +55,10 @@ export function useSessionNavigation(
     } else {
       navigation.navigate('SignUp');
     }
-  }, [inviteCode, isMapMounted, navigation, session, toasts]);
+  }, [invite, isMapMounted, navigation, session, toasts]);
 
   useEffect(() => {
-    if (isMapMounted && isSignedIn && inviteCode !== null)
+    if (isMapMounted && isSignedIn && invite.receivedCode !== null)
       invites.clearReceivedCode();
-  }, [inviteCode, invites, isMapMounted, isSignedIn]);
+  }, [invite, invites, isMapMounted, isSignedIn]);
 }

@@ -4,6 +4,7 @@ import type { TargetKind } from '@highbeam/shared';
 import { StyleSheet, View } from 'react-native';
 import { UNKNOWN_VALUE_TEXT } from '../../helpers/format';
 import { useCastVote } from '../../hooks/useCastVote';
+import { useContributionsQuery } from '../../hooks/useContributionsQuery';
 import { useContributions, useIsOwnReport } from '../../hooks/useStores';
 import { radii, sizes, spacing } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -39,6 +40,8 @@ export function VoteSection({ target, totals }: VoteSectionProps) {
   const isOwn = useIsOwnReport(target.id);
   const ownVote = useContributions(state => state.votesByTargetId[target.id]);
   const castVote = useCastVote(target);
+  // An edit or a restore may have cleared the user's vote on the server.
+  useContributionsQuery();
 
   return (
     <Section

@@ -4,6 +4,7 @@ import { limitSchema, type Camera } from '@highbeam/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { pickChangedFields } from '../../helpers/pickChangedFields';
 import { Button } from '../common/Button';
 import { Section } from '../common/Section';
 import { createDirectionFields, directionFormSchema } from './directionForm';
@@ -18,12 +19,15 @@ const correctionSchema = z.object({
 interface CorrectionFormProps {
   camera: Camera;
   isSaving: boolean;
-  onSave: (correction: z.output<typeof correctionSchema>) => void;
+  isDisabled: boolean;
+  /** Receives only the edited fields, since the others may be out of date. */
+  onSave: (changes: Partial<z.output<typeof correctionSchema>>) => void;
 }
 
 export function CorrectionForm({
   camera,
   isSaving,
+  isDisabled,
   onSave,
 }: CorrectionFormProps) {
   const form = useForm({
@@ -52,8 +56,11 @@ export function CorrectionForm({
       <Button
         label="Save correction"
         variant="secondary"
-        isDisabled={!form.formState.isDirty || isSaving}
-        onPress={form.handleSubmit(correction => onSave(correction))}
+        isLoading={isSaving}
+        isDisabled={!form.formState.isDirty || isDisabled}
+        onPress={form.handleSubmit(correction =>
+          onSave(pickChangedFields(camera, correction))
+        )}
       />
     </FormProvider>
   );

@@ -61,6 +61,7 @@ export function DirectionPicker({ headingDeg }: { headingDeg: number | null }) {
           label="Degrees"
           placeholder="0 is north, 90 is east"
           inputMode="numeric"
+          returnKeyType="done"
           value={value.degreesText}
           error={fieldState.error?.message}
           onChangeText={degreesText => onChange({ ...value, degreesText })}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDialog } from '../../context/DialogContext';
 import { useRuntime } from '../../context/RuntimeContext';
 import { formatRelativeTime } from '../../helpers/dates';
+import { REPORT_TYPE_LABELS } from '../../helpers/format';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import type { OwnReport } from '../../services/types';
@@ -38,6 +39,7 @@ export function OwnReportRow({ report }: { report: OwnReport }) {
   }
 
   const nowMs = platform.clock.now();
+  const reportName = `${REPORT_TYPE_LABELS[report.type].toLowerCase()} report`;
   const isOnMap = report.status !== 'hidden' && report.status !== 'ended';
   const summary = (
     <ReportSummary
@@ -69,13 +71,13 @@ export function OwnReportRow({ report }: { report: OwnReport }) {
             <RoundButton
               icon={PencilIcon}
               iconColor="accent"
-              label="Edit"
+              label={`Edit ${reportName}`}
               onPress={() => navigation.navigate('EditReport', { report })}
             />
             <RoundButton
               icon={TrashIcon}
               iconColor="redText"
-              label="Delete"
+              label={`Delete ${reportName}`}
               onPress={confirmDelete}
             />
           </>

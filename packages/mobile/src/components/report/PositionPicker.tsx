@@ -6,7 +6,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
-import type { MapMarker } from '../../platform/mapTypes';
+import type { MapMarker, MapViewport } from '../../platform/mapTypes';
 import { radii, spacing } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -31,13 +31,21 @@ export function PositionPicker({
   onConfirm,
 }: PositionPickerProps) {
   const { MapView } = useRuntime().platform;
-  const { scheme } = useTheme();
+  const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const [center, setCenter] = useState(initialPosition);
+  // The map reports its centre only once it has come to rest.
+  const [isMoving, setIsMoving] = useState(false);
+
+  function handleViewportChange(viewport: MapViewport) {
+    setCenter(viewport.center);
+    setIsMoving(false);
+  }
 
   return (
     <Modal
       aria-label="Move the pin"
+      backdropColor={colors.page}
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onCancel}
@@ -51,7 +59,8 @@ export function PositionPicker({
             headingDeg: 0,
           }}
           markers={NO_MARKERS}
-          onViewportChange={viewport => setCenter(viewport.center)}
+          onUserPan={() => setIsMoving(true)}
+          onViewportChange={handleViewportChange}
         />
         <View style={styles.pin}>
           <ReportIcon type={type} size={44} hasOutline />
@@ -67,7 +76,11 @@ export function PositionPicker({
         </AppText>
         <ButtonRow>
           <Button label="Cancel" variant="secondary" onPress={onCancel} />
-          <Button label="Use this position" onPress={() => onConfirm(center)} />
+          <Button
+            label="Use this position"
+            isDisabled={isMoving}
+            onPress={() => onConfirm(center)}
+          />
         </ButtonRow>
       </Surface>
     </Modal>

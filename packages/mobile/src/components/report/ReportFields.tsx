@@ -9,6 +9,7 @@ import {
 } from '@highbeam/shared';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { CrosshairIcon } from '../common/icons';
@@ -44,7 +45,7 @@ function NoteField() {
 }
 
 export function ReportFields({ types, headingDeg }: ReportFieldsProps) {
-  const { control, setValue } = useFormContext<ReportFormValues>();
+  const { clearErrors, control, setValue } = useFormContext<ReportFormValues>();
   const [type, position, limitKmh, direction] = useWatch({
     control,
     name: ['type', 'position', 'limitKmh', 'directionDeg'],
@@ -52,8 +53,15 @@ export function ReportFields({ types, headingDeg }: ReportFieldsProps) {
   const [isMovingPin, setIsMovingPin] = useState(false);
   const directionDeg = directionFormSchema.safeParse(direction).data ?? null;
 
+  function openPositionPicker() {
+    Keyboard.dismiss();
+    setIsMovingPin(true);
+  }
+
   function confirmPosition(newPosition: LatLng) {
     setValue('position', newPosition, MARK_DIRTY);
+    clearErrors('position');
+    clearErrors('root');
     setIsMovingPin(false);
   }
 
@@ -90,7 +98,7 @@ export function ReportFields({ types, headingDeg }: ReportFieldsProps) {
           icon={CrosshairIcon}
           label="Move the pin"
           variant="secondary"
-          onPress={() => setIsMovingPin(true)}
+          onPress={openPositionPicker}
         />
       </Section>
       <NoteField />

@@ -7,6 +7,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useDialog } from '../../context/DialogContext';
 import { useCloseWhen } from '../../hooks/useCloseWhen';
 import { useDuplicateOffer } from '../../hooks/useDuplicateOffer';
+import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useOutcomeToast } from '../../hooks/useOutcomeToast';
 import type { ReportDraft, WriteOutcome } from '../../services/types';
 import { SubmitButton } from '../account/SubmitButton';
@@ -15,6 +16,9 @@ import { InfoIcon } from '../common/icons';
 import { ScrollScreen } from '../common/Screen';
 import { ReportFields, type ReportFieldsProps } from './ReportFields';
 import { createReportFormValues, reportFormSchema } from './reportFormSchema';
+
+const INVALID_POSITION_MESSAGE =
+  'The pin is off the map. Move it onto the road, then try again.';
 
 interface ReportFormProps extends ReportFieldsProps {
   title: string;
@@ -57,7 +61,7 @@ export function ReportForm({
 
   useCloseWhen(isFinished);
 
-  const submitForm = form.handleSubmit(async draft => {
+  async function sendDraft(draft: ReportDraft) {
     const outcome = await onSubmit(draft);
     if (outcome.status !== 'refused') {
       showOutcome(outcome, sentMessage);
@@ -69,16 +73,21 @@ export function ReportForm({
     } else {
       form.setError('root', { message: outcome.error.message });
     }
-  });
+  }
 
+  const submitForm = useExclusiveAction(form.handleSubmit(sendDraft));
+
+  const errorMessage = errors.position
+    ? INVALID_POSITION_MESSAGE
+    : errors.root?.message;
   const footer = (
     <>
-      {errors.root?.message !== undefined && (
-        <Banner tone="red" message={errors.root.message} />
+      {errorMessage !== undefined && (
+        <Banner tone="red" message={errorMessage} />
       )}
       <SubmitButton
         label={submitLabel}
-        isLoading={isSubmitting}
+        isLoading={isSubmitting || isFinished}
         onPress={submitForm}
       />
     </>

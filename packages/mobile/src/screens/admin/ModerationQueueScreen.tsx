@@ -4,7 +4,8 @@ import {
   CAMERA_DISPUTE_NET_VOTES,
   type ModerationCamera,
 } from '@highbeam/shared';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { AppText } from '../../components/common/AppText';
@@ -21,7 +22,9 @@ import { Surface } from '../../components/common/Surface';
 import { PROBLEM_LABELS } from '../../components/detail/problemLabels';
 import { ReportSummary } from '../../components/report/ReportSummary';
 import { useRuntime } from '../../context/RuntimeContext';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useUser } from '../../hooks/useStores';
+import { hasErrorCode } from '../../services/apiError';
 import { spacing } from '../../theme/theme';
 import type { ScreenProps } from '../types';
 
@@ -51,17 +54,24 @@ export function ModerationQueueScreen({
   navigation,
 }: ScreenProps<'ModerationQueue'>) {
   const { moderation } = useRuntime().services;
+  const queryClient = useQueryClient();
   const userId = useUser()?.id;
   const {
     data: cameras,
     error,
-    isRefetching,
     refetch,
   } = useQuery({
     queryKey: ['moderation', userId],
     queryFn: () => moderation.fetchQueue(),
     enabled: userId !== undefined,
   });
+  const refreshProps = usePullToRefresh(refetch);
+
+  // The moderator flag was revoked: Settings reloads the account and drops its link.
+  useEffect(() => {
+    if (hasErrorCode(error, 'forbidden'))
+      void queryClient.invalidateQueries({ queryKey: ['account'] });
+  }, [error, queryClient]);
 
   function renderEmptyState() {
     if (userId === undefined)
@@ -91,8 +101,7 @@ export function ModerationQueueScreen({
       <SectionList
         sections={cameras && !error ? groupCameras(cameras) : []}
         keyExtractor={camera => camera.id}
-        refreshing={isRefetching}
-        onRefresh={refetch}
+        {...refreshProps}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={renderEmptyState()}
         renderSectionHeader={({ section }) => (

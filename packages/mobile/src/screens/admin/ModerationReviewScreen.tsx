@@ -22,7 +22,7 @@ import type { ScreenProps } from '../types';
 
 interface ModerationAction {
   sendRequest: () => Promise<void>;
-  successMessage: string;
+  result: 'hidden' | 'restored' | 'corrected';
 }
 
 export function ModerationReviewScreen({
@@ -37,13 +37,16 @@ export function ModerationReviewScreen({
     error,
     isPending,
     isSuccess,
+    variables: latestAction,
   } = useMutation({
     mutationFn: (action: ModerationAction) => action.sendRequest(),
-    onSuccess: (_result, action) => {
-      toasts.showToast({ message: action.successMessage, tone: 'success' });
-      return queryClient.invalidateQueries({ queryKey: ['moderation'] });
-    },
+    onSuccess: (_data, { result }) =>
+      toasts.showToast({ message: `Camera ${result}`, tone: 'success' }),
+    // A refusal can also mean that the queue is out of date.
+    onSettled: () =>
+      void queryClient.invalidateQueries({ queryKey: ['moderation'] }),
   });
+  const pendingResult = isPending ? latestAction.result : null;
   useCloseWhen(isSuccess);
 
   async function confirmHide() {
@@ -56,7 +59,7 @@ export function ModerationReviewScreen({
     if (actionId)
       runAction({
         sendRequest: () => moderation.hideCamera(camera.id),
-        successMessage: 'Camera hidden',
+        result: 'hidden',
       });
   }
 
@@ -70,7 +73,7 @@ export function ModerationReviewScreen({
     if (actionId)
       runAction({
         sendRequest: () => moderation.restoreCamera(camera.id),
-        successMessage: 'Camera restored',
+        result: 'restored',
       });
   }
 
@@ -84,6 +87,7 @@ export function ModerationReviewScreen({
             label="Hide"
             variant="destructive"
             isDisabled={isPending}
+            isLoading={pendingResult === 'hidden'}
             onPress={confirmHide}
           />
         )}
@@ -91,6 +95,7 @@ export function ModerationReviewScreen({
           icon={CheckIcon}
           label="Restore"
           isDisabled={isPending}
+          isLoading={pendingResult === 'restored'}
           onPress={confirmRestore}
         />
       </ButtonRow>
@@ -126,11 +131,12 @@ export function ModerationReviewScreen({
       </Section>
       <CorrectionForm
         camera={camera}
-        isSaving={isPending}
+        isSaving={pendingResult === 'corrected'}
+        isDisabled={isPending}
         onSave={correction =>
           runAction({
             sendRequest: () => moderation.correctCamera(camera.id, correction),
-            successMessage: 'Camera corrected',
+            result: 'corrected',
           })
         }
       />

@@ -26,15 +26,18 @@ import {
   UNKNOWN_VALUE_TEXT,
 } from '../../helpers/format';
 import { useCameraDetail } from '../../hooks/useCameraDetail';
+import { useIsOwnReport, useUser } from '../../hooks/useStores';
 import type { ScreenProps } from '../types';
 
 export function CameraDetailScreen({
   navigation,
   route,
 }: ScreenProps<'CameraDetail'>) {
-  const { camera, detail, error, isRemoved, refetch } = useCameraDetail(
-    route.params.cameraId
-  );
+  const { cameraId } = route.params;
+  const { camera, detail, error, isRemoved, refetch } =
+    useCameraDetail(cameraId);
+  const user = useUser();
+  const isOwn = useIsOwnReport(cameraId);
 
   if (isRemoved) {
     return (
@@ -64,6 +67,7 @@ export function CameraDetailScreen({
   }
 
   const limit = getCameraLimit(camera);
+  const submitter = isOwn ? user?.nickname : detail?.submitter;
   return (
     <ScrollScreen
       title="Camera"
@@ -93,10 +97,7 @@ export function CameraDetailScreen({
           title="Last confirmed"
           value={formatDate(camera.lastConfirmedAtMs)}
         />
-        <Row
-          title="Reported by"
-          value={detail?.submitter ?? UNKNOWN_VALUE_TEXT}
-        />
+        <Row title="Reported by" value={submitter ?? UNKNOWN_VALUE_TEXT} />
         <Row
           icon={FlagIcon}
           color="accent"

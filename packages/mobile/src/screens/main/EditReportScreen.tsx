@@ -3,19 +3,8 @@
 import { CAMERA_TYPES } from '@highbeam/shared';
 import { ReportForm } from '../../components/report/ReportForm';
 import { useRuntime } from '../../context/RuntimeContext';
-import type { ReportDraft } from '../../services/types';
+import { pickChangedFields } from '../../helpers/pickChangedFields';
 import type { ScreenProps } from '../types';
-
-function pickChangedFields(
-  original: ReportDraft,
-  edited: ReportDraft
-): Partial<ReportDraft> {
-  return Object.fromEntries(
-    Object.entries(edited).filter(
-      ([field, value]) => value !== original[field as keyof ReportDraft]
-    )
-  );
-}
 
 export function EditReportScreen({ route }: ScreenProps<'EditReport'>) {
   const { report } = route.params;

@@ -1,6 +1,5 @@
 // The user's reports with their status, and the writes that were refused.
 
-import { useQuery } from '@tanstack/react-query';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { SignInPrompt } from '../../components/account/SignInPrompt';
 import { Banner } from '../../components/common/Banner';
@@ -15,20 +14,17 @@ import {
 } from '../../components/common/StateMessage';
 import { FailedWriteList } from '../../components/report/FailedWriteList';
 import { OwnReportRow } from '../../components/report/OwnReportRow';
-import { useRuntime } from '../../context/RuntimeContext';
+import { useContributionsQuery } from '../../hooks/useContributionsQuery';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useContributions, useIsOnline, useUser } from '../../hooks/useStores';
 import { spacing } from '../../theme/theme';
 
 export function MyReportsScreen() {
-  const { contributions } = useRuntime().services;
   const user = useUser();
   const isOnline = useIsOnline();
   const reports = useContributions(state => state.reports);
-  const { error, isPending, isRefetching, refetch } = useQuery({
-    queryKey: ['contributions', user?.id],
-    queryFn: () => contributions.refreshContributions().then(() => null),
-    enabled: user !== null,
-  });
+  const { error, isPending, refetch } = useContributionsQuery();
+  const refreshProps = usePullToRefresh(refetch);
 
   if (!user) {
     return (
@@ -62,8 +58,7 @@ export function MyReportsScreen() {
       <FlatList
         data={reports}
         keyExtractor={report => report.id}
-        refreshing={isRefetching}
-        onRefresh={refetch}
+        {...refreshProps}
         renderItem={({ item }) => <OwnReportRow report={item} />}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={renderEmptyState()}
