@@ -35,6 +35,26 @@ describe('createCameraController', () => {
     );
   });
 
+  it('repeats the latest command on a recreated map', () => {
+    const { map, controller } = createFixture();
+    controller.attachMap(map);
+    controller.moveCamera({ zoom: 5 }, 0);
+    controller.moveCamera({ zoom: 7 }, 0);
+    map.setCamera.mockClear();
+    controller.attachMap(map);
+    expect(map.setCamera.mock.calls).toEqual([[{ zoom: 7 }]]);
+  });
+
+  it('repeats no command that a gesture has superseded', () => {
+    const { map, controller } = createFixture();
+    controller.attachMap(map);
+    controller.moveCamera({ zoom: 7 }, 0);
+    controller.handleGesture();
+    map.setCamera.mockClear();
+    controller.attachMap(map);
+    expect(map.setCamera).not.toHaveBeenCalled();
+  });
+
   it('reports the viewport once the map is attached', async () => {
     const { map, onViewportChange, controller } = createFixture();
     controller.attachMap(map);

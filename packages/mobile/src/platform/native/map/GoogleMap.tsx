@@ -32,7 +32,7 @@ export function GoogleMap({
   onLongPress,
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  const [loadCount, setLoadCount] = useState(0);
   const [hasSize, setHasSize] = useState(false);
   const [mountCamera] = useState(() => toInitialCamera(initialCamera));
 
@@ -48,9 +48,9 @@ export function GoogleMap({
   useImperativeHandle(ref, () => controller, [controller]);
 
   useEffect(() => {
-    if (isReady && hasSize && mapRef.current)
+    if (loadCount > 0 && hasSize && mapRef.current)
       controller.attachMap(mapRef.current);
-  }, [controller, isReady, hasSize]);
+  }, [controller, loadCount, hasSize]);
 
   const markerElements = useMemo(
     () =>
@@ -82,10 +82,12 @@ export function GoogleMap({
       showsMyLocationButton={false}
       toolbarEnabled={false}
       // `onMapLoaded` waits for every tile, so it does not fire offline.
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setLoadCount(count => count + 1)}
       onLayout={event => setHasSize(event.nativeEvent.layout.height > 0)}
       onRegionChangeStart={(_region, { isGesture }) => {
-        if (isGesture) onUserPan?.();
+        if (!isGesture) return;
+        controller.handleGesture();
+        onUserPan?.();
       }}
       onRegionChangeComplete={controller.handleCameraIdle}
       onLongPress={event =>

@@ -15,21 +15,30 @@ type NativeMap = Pick<
 type CameraCommand = (map: NativeMap) => void;
 
 export interface CameraController extends MapHandle {
-  /** Runs the deferred commands. `map` must be loaded and have a non-zero size. */
+  /** Call each time `map` has loaded. It must have a non-zero size. */
   attachMap(map: NativeMap): void;
   handleCameraIdle(): void;
+  handleGesture(): void;
 }
 
 export function createCameraController(
   onViewportChange: (viewport: MapViewport) => void
 ): CameraController {
-  const deferredCommands: CameraCommand[] = [];
+  /**
+   * The commands that `attachMap` runs. Android recreates the map when its screen
+   * is uncovered, and loses each command sent until then, so the latest is kept.
+   */
+  let retainedCommands: CameraCommand[] = [];
   let attachedMap: NativeMap | null = null;
   let isAnimating = false;
 
   function runCommand(command: CameraCommand): void {
-    if (attachedMap) command(attachedMap);
-    else deferredCommands.push(command);
+    if (attachedMap) {
+      retainedCommands = [command];
+      command(attachedMap);
+    } else {
+      retainedCommands.push(command);
+    }
   }
 
   function reportViewport(map: NativeMap): void {
@@ -44,12 +53,15 @@ export function createCameraController(
   return {
     attachMap(map) {
       attachedMap = map;
-      for (const command of deferredCommands.splice(0)) command(map);
+      for (const command of retainedCommands) command(map);
       reportViewport(map);
     },
     handleCameraIdle() {
       isAnimating = false;
       if (attachedMap) reportViewport(attachedMap);
+    },
+    handleGesture() {
+      retainedCommands = [];
     },
     moveCamera(camera, durationMs) {
       runCommand(map => {
