@@ -25,7 +25,7 @@ const WIDGET_VIEWS_PATH = `${KOTLIN_DIRECTORY}/widget/WidgetViews.kt`;
 const DRIVE_LINK = /(\w+:\/\/drive\/\w+)/g;
 const APP_GROUP = /\b(group\.[\w.]+)/g;
 const PLIST_STRING = /<string>(.*?)</g;
-const TEMPLATE_SCHEME = /`([a-z.]+):/g;
+const PROBE_SCHEME = /probeUrl: '([a-z.]+):/g;
 
 export const SHARED_IDENTIFIERS: Record<string, IdentifierSource[]> = {
   'root component name': [
@@ -112,7 +112,7 @@ export const SHARED_IDENTIFIERS: Record<string, IdentifierSource[]> = {
     [WIDGET_VIEWS_PATH, DRIVE_LINK],
   ],
   'iOS navigator schemes': [
-    [HANDOFF_PATH, /(const WAZE.*?\};|ios: \[.*?\],)/gs, TEMPLATE_SCHEME],
+    [HANDOFF_PATH, /(const WAZE.*?\};|ios: \[.*?\],)/gs, PROBE_SCHEME],
     [
       INFO_PLIST_PATH,
       /LSApplicationQueriesSchemes(.*?)<\/array>/gs,
@@ -120,7 +120,7 @@ export const SHARED_IDENTIFIERS: Record<string, IdentifierSource[]> = {
     ],
   ],
   'Android navigator schemes': [
-    [HANDOFF_PATH, /(const WAZE.*?\};|android: \[.*?\],)/gs, TEMPLATE_SCHEME],
+    [HANDOFF_PATH, /(const WAZE.*?\};|android: \[.*?\],)/gs, PROBE_SCHEME],
     [MANIFEST_PATH, /<queries>(.*)<\/queries>/gs, /android:scheme="(.+?)"/g],
   ],
   'chime names': [

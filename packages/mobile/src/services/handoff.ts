@@ -6,6 +6,8 @@ import { formatPosition } from './formatPosition';
 import type { ExternalNavigator, HandoffService } from './types';
 
 interface NavigatorApp extends ExternalNavigator {
+  /** The app is installed if the system can open this URL. */
+  probeUrl: string;
   /** `position` is "lat,lng" and `label` is already URL-encoded. */
   buildUrl(position: string, label: string): string;
 }
@@ -13,20 +15,24 @@ interface NavigatorApp extends ExternalNavigator {
 const WAZE: NavigatorApp = {
   id: 'waze',
   name: 'Waze',
+  probeUrl: 'waze://',
   buildUrl: position => `waze://?ll=${position}&navigate=yes`,
 };
 
-/** Each scheme must also be declared in Info.plist or AndroidManifest.xml. */
+/** Info.plist or AndroidManifest.xml must declare the scheme of each `probeUrl`. */
 const NAVIGATOR_APPS: Record<Device['os'], NavigatorApp[]> = {
   ios: [
     {
       id: 'appleMaps',
       name: 'Apple Maps',
-      buildUrl: position => `maps://?daddr=${position}&dirflg=d`,
+      probeUrl: 'maps://',
+      buildUrl: position =>
+        `https://maps.apple.com/?daddr=${position}&dirflg=d`,
     },
     {
       id: 'googleMaps',
       name: 'Google Maps',
+      probeUrl: 'comgooglemaps://',
       buildUrl: position =>
         `comgooglemaps://?daddr=${position}&directionsmode=driving`,
     },
@@ -36,12 +42,14 @@ const NAVIGATOR_APPS: Record<Device['os'], NavigatorApp[]> = {
     {
       id: 'googleMaps',
       name: 'Google Maps',
+      probeUrl: 'google.navigation:q=0,0',
       buildUrl: position => `google.navigation:q=${position}&mode=d`,
     },
     WAZE,
     {
       id: 'geo',
       name: 'Another map app',
+      probeUrl: 'geo:0,0',
       buildUrl: (position, label) => `geo:${position}?q=${position}(${label})`,
     },
   ],
@@ -60,9 +68,7 @@ export function createHandoffService({
   return {
     async listInstalledNavigators() {
       const canOpenByIndex = await Promise.all(
-        apps.map(app =>
-          links.canOpenUrl(app.buildUrl('0,0', '')).catch(() => false)
-        )
+        apps.map(app => links.canOpenUrl(app.probeUrl).catch(() => false))
       );
       return apps
         .filter((_app, index) => canOpenByIndex[index])

@@ -7,6 +7,7 @@ const ALL_SCHEMES = [
   'waze',
   'google.navigation',
   'geo',
+  'https',
 ];
 const DESTINATION = {
   lat: -43.70000004,
@@ -31,7 +32,7 @@ test.each([
 });
 
 test.each([
-  ['ios', 'appleMaps', 'maps://?daddr=-43.7,171.575&dirflg=d'],
+  ['ios', 'appleMaps', 'https://maps.apple.com/?daddr=-43.7,171.575&dirflg=d'],
   [
     'ios',
     'googleMaps',
