@@ -20,6 +20,7 @@ export function createSessionService(
   const { api, storage } = context;
   const expirations = createEmitter();
   const { revokeToken } = createTokenRevoker(context);
+  let hasUndeliveredExpiry = false;
 
   async function endSession(
     rowNamesToRemove: readonly RowName[]
@@ -46,13 +47,21 @@ export function createSessionService(
       sessionSchema
     );
     void signOut();
+    hasUndeliveredExpiry = false;
     store.setState(session);
+  }
+
+  function deliverExpiry(): void {
+    if (!hasUndeliveredExpiry || expirations.getListenerCount() === 0) return;
+    hasUndeliveredExpiry = false;
+    expirations.emit();
   }
 
   api.onTokenRejected(token => {
     if (token !== store.getState().token) return;
     void endSession(ACCOUNT_CACHE_ROW_NAMES);
-    expirations.emit();
+    hasUndeliveredExpiry = true;
+    deliverExpiry();
   });
 
   return {
@@ -81,6 +90,10 @@ export function createSessionService(
       );
       if (token === store.getState().token) store.setState({ user });
     },
-    onSessionExpired: expirations.subscribe,
+    onSessionExpired(listener) {
+      const unsubscribe = expirations.subscribe(listener);
+      deliverExpiry();
+      return unsubscribe;
+    },
   };
 }

@@ -32,7 +32,10 @@ export interface SessionService {
   resetPassword(input: Credentials & { code: string }): Promise<void>;
   deleteAccount(): Promise<void>;
   refreshUser(signal?: AbortSignal): Promise<void>;
-  /** Fires after a 401 response has cleared the token. */
+  /**
+   * Fires after a 401 response has cleared the token. With no listener then,
+   * as during start-up, it fires when the first one subscribes.
+   */
   onSessionExpired(listener: () => void): Unsubscribe;
 }
 

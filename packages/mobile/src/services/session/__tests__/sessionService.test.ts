@@ -53,6 +53,16 @@ test('a 401 clears the stored token', async () => {
   );
 });
 
+test('an expiry with no listener reaches only the first later one', async () => {
+  const app = await startSignedIn();
+  app.platform.server.stubRoute('*', buildErrorResponse('unauthorized'));
+
+  await app.session.refreshUser().catch(() => {});
+
+  expect(spyOnExpiry(app)).toHaveBeenCalledTimes(1);
+  expect(spyOnExpiry(app)).not.toHaveBeenCalled();
+});
+
 test('parallel 401s announce the expiry once', async () => {
   const app = await startSignedIn();
   const onExpiry = spyOnExpiry(app);
