@@ -21,7 +21,7 @@ const INVALID_AUTHORIZATION = '28000';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
 /** Its message has two lines: the cause, then what to start, run or set. */
-export class DatabaseSetupError extends Error {
+class DatabaseSetupError extends Error {
   constructor(cause: string, remedy: string) {
     super(`${cause}\n${remedy}, or ${URL_REMEDY}`);
   }
@@ -161,16 +161,22 @@ export async function createTemporaryDatabase(
   return { url: await ensureDatabase(name), drop: () => dropDatabase(name) };
 }
 
-/** Runs `statement` on a connection of its own. */
+/** Runs `callback` on a connection of its own, and closes the connection. */
+export async function runWithClient<Result>(
+  databaseUrl: string,
+  callback: (client: pg.Client) => Promise<Result>
+): Promise<Result> {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  return callback(client).finally(() => client.end());
+}
+
 export async function queryRows<Row extends pg.QueryResultRow>(
   databaseUrl: string,
   statement: string
 ): Promise<Row[]> {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  try {
-    return (await client.query<Row>(statement)).rows;
-  } finally {
-    await client.end();
-  }
+  const { rows } = await runWithClient(databaseUrl, client =>
+    client.query<Row>(statement)
+  );
+  return rows;
 }

@@ -31,5 +31,3 @@ export async function sendRequest(
     body: response.status === 204 ? undefined : await response.json(),
   };
 }
-
-export type ApiResponse = Awaited<ReturnType<typeof sendRequest>>;

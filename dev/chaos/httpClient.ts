@@ -1,7 +1,6 @@
 // Sends the load's requests, and records their statuses and durations.
 
-// The app's own request timeout.
-const REQUEST_TIMEOUT_MS = 15_000;
+import { REQUEST_TIMEOUT_MS } from '../../packages/mobile/src/services/http/apiClient';
 
 /** The status of a request that failed or timed out before a response. */
 export const NO_RESPONSE = 0;

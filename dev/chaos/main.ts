@@ -14,6 +14,7 @@ import { insertUsers } from '../insertUsers';
 import { loadRegion } from '../region/loadRegion';
 import { buildServer, startServerProcess } from '../serverProcess';
 import { PRACTICE_TOWN_PATH } from '../town/practiceTown';
+import { waitUntil } from '../waitUntil';
 import { startCluster } from './cluster';
 import { FAULTS, type Deployment, type Fault } from './faults';
 import { createHttpClient, NO_RESPONSE } from './httpClient';
@@ -42,15 +43,6 @@ function runCleanups(): Promise<void> {
     for (const cleanup of cleanups.toReversed()) await cleanup();
   })();
   return cleanupRun;
-}
-
-async function waitUntil(isMet: () => boolean | Promise<boolean>) {
-  const deadlineMs = performance.now() + RECOVERY_TIMEOUT_MS;
-  while (performance.now() < deadlineMs) {
-    if (await isMet()) return true;
-    await sleep(100);
-  }
-  return false;
 }
 
 async function startDeployment() {
@@ -151,7 +143,7 @@ async function runFault(
         probeUrls.map(url => http.sendRequest(url))
       );
       return probes.every(({ status }) => status === 200);
-    })
+    }, RECOVERY_TIMEOUT_MS)
   );
   reportResponses();
   const { reports, votes, staleReadCount } = results;
@@ -167,7 +159,10 @@ async function runFault(
   );
   const countMissedReports = () =>
     reports.filter(({ id }) => mirrors.some(({ ids }) => !ids.has(id))).length;
-  const hasCaughtUp = await waitUntil(() => countMissedReports() === 0);
+  const hasCaughtUp = await waitUntil(
+    () => countMissedReports() === 0,
+    RECOVERY_TIMEOUT_MS
+  );
   reportTarget(
     'live subscribers catch up',
     `${countMissedReports()} reports missed`,

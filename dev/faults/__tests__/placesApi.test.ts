@@ -1,7 +1,4 @@
 import { getDistanceM } from '@highbeam/shared';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import {
   afterAll,
   beforeAll,
@@ -11,38 +8,26 @@ import {
   test,
 } from 'vitest';
 import { buildReport } from '../../../packages/mobile/test/fixtures';
-import { importRegion } from '../../../packages/server/src/services/region/importRegion';
 import { getRoutingSkipReason } from '../../../packages/server/test/routingSupport';
 import { startTestServer } from '../../../packages/server/test/testServer';
-import { createTemporaryDatabase } from '../../database';
-import { PRACTICE_TOWN_PATH } from '../../town/practiceTown';
-import { migrateDatabase } from '../../../packages/server/src/db/migrate';
+import { createTownDatabase } from '../../api/townDatabase';
 import { startPhone, startSignedInPhone } from '../testPhone';
 
 const routingSkipReason = await getRoutingSkipReason();
-let database;
-let regionDirectory;
+let town;
 let server;
 
 beforeAll(async () => {
-  database = await createTemporaryDatabase('places');
-  regionDirectory = await mkdtemp(path.join(tmpdir(), 'highbeam-region-'));
-  await migrateDatabase(database.url);
-  await importRegion({
-    filePath: PRACTICE_TOWN_PATH,
-    databaseUrl: database.url,
-    regionDir: regionDirectory,
-  });
+  town = await createTownDatabase();
   server = await startTestServer({
-    databaseUrl: database.url,
-    env: { REGION_DIR: regionDirectory },
+    databaseUrl: town.databaseUrl,
+    env: { REGION_DIR: town.regionDir },
   });
 });
 
 afterAll(async () => {
   await server?.close();
-  await database.drop();
-  await rm(regionDirectory, { recursive: true });
+  await town.remove();
 });
 
 async function findDestination({ search }, label) {

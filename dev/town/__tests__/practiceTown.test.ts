@@ -35,9 +35,12 @@ function doEdgesCross(first, second) {
   const getSide = ({ from, to }, point) =>
     (to.lng - from.lng) * (point.lat - from.lat) -
     (to.lat - from.lat) * (point.lng - from.lng);
-  const separatesEnds = (edge, other) =>
+  const areEndsOnOppositeSides = (edge, other) =>
     getSide(edge, other.from) * getSide(edge, other.to) < 0;
-  return separatesEnds(first, second) && separatesEnds(second, first);
+  return (
+    areEndsOnOppositeSides(first, second) &&
+    areEndsOnOppositeSides(second, first)
+  );
 }
 
 test('the committed extract is what the generator produces', async () => {
