@@ -103,7 +103,7 @@ describe('alerts', () => {
 });
 
 describe('the driver’s own report', () => {
-  async function reportPoliceAhead() {
+  async function reportPoliceAhead(northM = 1095) {
     const app = await launchDrive();
     acceptReports(app.platform.server);
     await signInTestUser(app.platform, app.services);
@@ -111,7 +111,7 @@ describe('the driver’s own report', () => {
     await app.services.contributions.submitReport({
       id: randomUUID(),
       type: 'police',
-      ...getPoint(0, 1095),
+      ...getPoint(0, northM),
       limitKmh: null,
       directionDeg: null,
       note: null,
@@ -124,6 +124,14 @@ describe('the driver’s own report', () => {
   it('is not announced just after it was made', async () => {
     const { platform } = await reportPoliceAhead();
     expect(platform.speech.spokenTexts).toEqual([]);
+  });
+
+  it('is announced when it was placed far from the car', async () => {
+    const { platform, driveBetween } = await reportPoliceAhead(2000);
+    await driveBetween(1070, 1700);
+    expect(platform.speech.spokenTexts).toEqual([
+      'Police reported in 400 metres',
+    ]);
   });
 
   it('is not shown as the target ahead just after it was made', async () => {
