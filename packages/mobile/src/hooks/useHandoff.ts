@@ -1,5 +1,6 @@
 import { useDialog } from '../context/DialogContext';
 import { useRuntime } from '../context/RuntimeContext';
+import { findLocationBlocker } from '../drive/locationBlocker';
 import type { Destination } from '../services/types';
 
 /** Returns a function that offers the installed navigators and opens the chosen one. */
@@ -10,13 +11,20 @@ export function useHandoff() {
   } = useRuntime();
   const showDialog = useDialog();
 
+  function canAlertInBackground(): boolean {
+    const status = permissions.store.getState();
+    return (
+      status.backgroundLocation === 'granted' && !findLocationBlocker(status)
+    );
+  }
+
   function getAlertAdvice(): string {
-    if (permissions.store.getState().backgroundLocation !== 'granted') {
-      return 'To hear alerts behind another app, allow Highbeam to use your location all the time.';
+    if (!canAlertInBackground()) {
+      return 'To hear alerts behind another app, allow Highbeam to use your precise location all the time.';
     }
     return drive.store.getState().isActive
       ? 'Highbeam keeps alerting you in the background.'
-      : 'Start drive mode first to hear alerts behind the other app.';
+      : 'Drive mode starts too, so you hear alerts behind the other app.';
   }
 
   return async function openInNavigator(destination: Destination) {
@@ -38,6 +46,8 @@ export function useHandoff() {
       })),
     });
     if (navigatorId === null) return;
+    // The drive's background task can start only while the app is on screen.
+    if (canAlertInBackground()) await drive.startDrive();
     try {
       await handoff.openNavigator(navigatorId, destination);
     } catch {

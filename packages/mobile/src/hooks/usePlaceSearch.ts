@@ -9,18 +9,30 @@ import { useSetting } from './useStores';
 
 const DEBOUNCE_MS = 300;
 
+/** Tells whether one text is a prefix of the other, as while typing or deleting. */
+function isPrefixRelated(first: string, second: string): boolean {
+  return first.startsWith(second) || second.startsWith(first);
+}
+
 export function usePlaceSearch(text: string) {
   const { drive, services } = useRuntime();
   const countryCode = useSetting('manualCountryCode');
   const query = useDebouncedValue(text, DEBOUNCE_MS);
-  return useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['search', query],
-    queryFn: ({ signal }) => {
+    async queryFn({ signal }) {
       const countryCenter = countryCode && COUNTRY_VIEWS[countryCode];
       const near = drive.store.getState().position ?? countryCenter;
-      return services.search.searchPlaces(query, near, signal);
+      const places = await services.search.searchPlaces(query, near, signal);
+      return { query, places };
     },
     enabled: query.length >= MIN_SEARCH_LENGTH,
     placeholderData: keepPreviousData,
   });
+  return {
+    places: data && isPrefixRelated(text, data.query) ? data.places : [],
+    isLoading: isFetching || query !== text,
+    error,
+    refetch,
+  };
 }

@@ -7,7 +7,7 @@ import { useDriveState } from './useStores';
 export function useRoutePlan(destination: Destination) {
   const { drive, services } = useRuntime();
   const hasPosition = useDriveState(state => state.position !== null);
-  return useQuery({
+  const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['route', destination],
     queryFn: ({ signal }) => {
       const origin = drive.store.getState().position;
@@ -16,4 +16,10 @@ export function useRoutePlan(destination: Destination) {
     },
     enabled: hasPosition,
   });
+  // A retry discards the previous outcome.
+  return {
+    plan: isFetching || error ? undefined : data,
+    error: isFetching ? null : error,
+    refetch,
+  };
 }

@@ -1,4 +1,4 @@
-// Starts drive mode, explaining what blocks it and, once, the battery cost.
+// Starts drive mode, or explains what blocks it.
 
 import { useDialog } from '../context/DialogContext';
 import { useRuntime } from '../context/RuntimeContext';
@@ -9,7 +9,7 @@ import { BLOCKER_EXPLANATIONS } from './useLocationProblem';
 export function useStartDrive(): () => Promise<boolean> {
   const {
     drive,
-    services: { permissions, settings },
+    services: { permissions },
   } = useRuntime();
   const showDialog = useDialog();
 
@@ -23,25 +23,9 @@ export function useStartDrive(): () => Promise<boolean> {
     if (actionId) await permissions.openSettings(settingsPage);
   }
 
-  async function showBatteryWarning() {
-    settings.updateSettings({ hasSeenBatteryWarning: true });
-    await showDialog({
-      title: 'Drive mode uses more battery',
-      message:
-        'It follows your location every second, even with the screen locked. Charge your phone on long trips, and stop drive mode when you park.',
-      actions: [],
-      dismissLabel: 'Got it',
-    });
-  }
-
   return async function startDrive() {
     const blocker = await drive.startDrive();
-    if (blocker) {
-      await explainBlocker(blocker);
-      return false;
-    }
-    if (!settings.store.getState().hasSeenBatteryWarning)
-      void showBatteryWarning();
-    return true;
+    if (blocker) await explainBlocker(blocker);
+    return blocker === null;
   };
 }

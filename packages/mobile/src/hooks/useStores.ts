@@ -1,6 +1,7 @@
 // Subscriptions to the services and the drive. Each re-renders for its value only.
 
 import type { User } from '@highbeam/shared';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Settings } from '../config/settings';
 import { useRuntime } from '../context/RuntimeContext';
@@ -15,10 +16,29 @@ export function useSetting<Key extends keyof Settings>(
   return useStore(useRuntime().services.settings.store, state => state[key]);
 }
 
+/** Pauses in the background, where a drive would otherwise render on every fix. */
 export function useDriveState<Value>(
   selectValue: (state: DriveState) => Value
 ): Value {
-  return useStore(useRuntime().drive.store, selectValue);
+  const { drive, platform } = useRuntime();
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      function notifyIfForeground() {
+        if (platform.lifecycle.isForeground()) onChange();
+      }
+      const unsubscribeFromStore = drive.store.subscribe(notifyIfForeground);
+      const unsubscribeFromLifecycle =
+        platform.lifecycle.onForegroundChange(notifyIfForeground);
+      return () => {
+        unsubscribeFromStore();
+        unsubscribeFromLifecycle();
+      };
+    },
+    [drive, platform]
+  );
+  return useSyncExternalStore(subscribe, () =>
+    selectValue(drive.store.getState())
+  );
 }
 
 export function useContributions<Value>(

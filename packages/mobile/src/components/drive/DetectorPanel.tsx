@@ -2,10 +2,11 @@
 
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import { useSpeedText } from '../../hooks/useSpeedText';
 import { useDriveState } from '../../hooks/useStores';
 import { radii, sizes, spacing } from '../../theme/theme';
 import { PressableSurface } from '../common/PressableSurface';
@@ -16,6 +17,10 @@ import { NearbyList } from './NearbyList';
 import { SectionCard } from './SectionCard';
 import { SpeedReadout } from './SpeedReadout';
 import { StatusCard } from './StatusCard';
+import { usePanelExpansion } from './usePanelExpansion';
+
+/** A thumb that slips by less than this, or sideways, still makes a tap. */
+const DRAG_THRESHOLD_PT: [number, number] = [-16, 16];
 
 interface DetectorPanelProps {
   /** The collapsed height, as last reported through `onHeightChange`. */
@@ -23,40 +28,76 @@ interface DetectorPanelProps {
   onHeightChange: (height: number) => void;
 }
 
-function Instruments() {
+function SpeedButton() {
   const navigation = useNavigation();
   const isSpeeding = useDriveState(state => state.readout.status === 'red');
+  const { accessibilityLabel } = useSpeedText();
   return (
-    <View style={styles.instruments}>
-      <PressableSurface
-        aria-label="Open speedometer"
-        onPress={() => navigation.navigate('Speedometer')}
-        style={styles.speed}
+    <PressableSurface
+      aria-label={`${accessibilityLabel}. Open speedometer`}
+      onPress={() => navigation.navigate('Speedometer')}
+      style={styles.speed}
+    >
+      <SpeedReadout fontSize={58} color={isSpeeding ? 'redText' : 'text'} />
+    </PressableSurface>
+  );
+}
+
+function PanelContent({
+  onHeightChange,
+}: Pick<DetectorPanelProps, 'onHeightChange'>) {
+  const insets = useSafeAreaInsets();
+  const { isExpanded, togglePanel } = usePanelExpansion();
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
+  return (
+    <>
+      <View
+        onLayout={event =>
+          event.nativeEvent.layout.height > 0 &&
+          onHeightChange(event.nativeEvent.layout.height)
+        }
+        style={[styles.content, bottomPadding]}
       >
-        <SpeedReadout fontSize={58} color={isSpeeding ? 'redText' : 'text'} />
-      </PressableSurface>
-      <View style={styles.limit}>
-        <ActiveLimitSign size={60} />
+        <PressableSurface
+          aria-label="Reports around you"
+          aria-expanded={isExpanded}
+          onPress={togglePanel}
+          style={styles.handleArea}
+        >
+          <Surface color="control" style={styles.handle} />
+        </PressableSurface>
+        <View style={styles.readouts}>
+          <View style={styles.instruments}>
+            <SpeedButton />
+            <View style={styles.limit}>
+              <ActiveLimitSign size={60} />
+            </View>
+            <DriveToggle />
+          </View>
+          <SectionCard />
+          <StatusCard />
+        </View>
       </View>
-      <DriveToggle />
-    </View>
+      <BottomSheetScrollView>
+        {isExpanded && (
+          <View style={[styles.content, bottomPadding]}>
+            <NearbyList />
+          </View>
+        )}
+      </BottomSheetScrollView>
+    </>
   );
 }
 
 export function DetectorPanel({ height, onHeightChange }: DetectorPanelProps) {
   const { colors, shadow } = useTheme();
-  const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(() => [height, '85%'], [height]);
-  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
-
   return (
     <BottomSheet
-      ref={sheetRef}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      activeOffsetY={DRAG_THRESHOLD_PT}
       animateOnMount={false}
       backgroundComponent={null}
       enableDynamicSizing={false}
@@ -66,38 +107,8 @@ export function DetectorPanel({ height, onHeightChange }: DetectorPanelProps) {
         styles.sheet,
         { backgroundColor: colors.page, boxShadow: shadow },
       ]}
-      onAnimate={(_fromIndex, toIndex) => setIsExpanded(toIndex > 0)}
-      onChange={index => setIsExpanded(index > 0)}
     >
-      <BottomSheetScrollView>
-        <View
-          onLayout={event =>
-            event.nativeEvent.layout.height > 0 &&
-            onHeightChange(event.nativeEvent.layout.height)
-          }
-          style={[styles.content, bottomPadding]}
-        >
-          <PressableSurface
-            aria-label="Reports around you"
-            aria-expanded={isExpanded}
-            hitSlop={spacing.md}
-            onPress={() => sheetRef.current?.snapToIndex(isExpanded ? 0 : 1)}
-            style={styles.handleArea}
-          >
-            <Surface color="control" style={styles.handle} />
-          </PressableSurface>
-          <View style={styles.readouts}>
-            <Instruments />
-            <SectionCard />
-            <StatusCard />
-          </View>
-        </View>
-        {isExpanded && (
-          <View style={[styles.content, bottomPadding]}>
-            <NearbyList />
-          </View>
-        )}
-      </BottomSheetScrollView>
+      <PanelContent onHeightChange={onHeightChange} />
     </BottomSheet>
   );
 }
@@ -105,10 +116,13 @@ export function DetectorPanel({ height, onHeightChange }: DetectorPanelProps) {
 const styles = StyleSheet.create({
   sheet: { borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   content: { paddingHorizontal: spacing.lg },
+  // The touch target overlaps the row below, which would take a hitSlop's touches.
   handleArea: {
-    height: spacing.xl,
-    alignItems: 'center',
-    justifyContent: 'center',
+    zIndex: 1,
+    alignSelf: 'center',
+    height: sizes.control,
+    marginBottom: spacing.xl - sizes.control,
+    paddingTop: 10,
   },
   handle: { width: 72, height: 4, borderRadius: radii.round },
   readouts: { gap: spacing.sm },

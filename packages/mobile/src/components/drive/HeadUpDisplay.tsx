@@ -3,11 +3,12 @@
 import { Pressable, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { getReadoutHeadline } from '../../drive/readoutText';
-import { formatDistance } from '../../helpers/format';
+import { formatDistance, formatSpeed } from '../../helpers/format';
 import {
   useDistanceUnit,
   useDriveState,
   useIsCountryMuted,
+  useSetting,
 } from '../../hooks/useStores';
 import { fixedColors, spacing } from '../../theme/theme';
 import { AppText } from '../common/AppText';
@@ -36,13 +37,19 @@ export function HeadUpDisplay({
   const isAreaLoaded = useDriveState(state => state.isAreaLoaded);
   const isMuted = useIsCountryMuted();
   const distanceUnit = useDistanceUnit();
+  const isActive = useDriveState(state => state.isActive);
+  const units = useSetting('units');
   const color = STATUS_COLORS[readout.status];
+  const { section, targetAhead } = readout;
+  const headline =
+    section && !targetAhead?.isInRange
+      ? `Average ${formatSpeed(section.averageKmh, units)}`
+      : getReadoutHeadline(readout, isAreaLoaded, isMuted);
   const caption = [
-    readout.status === 'red'
-      ? 'Slow down'
-      : getReadoutHeadline(readout, isAreaLoaded, isMuted),
-    readout.targetAhead &&
-      formatDistance(readout.targetAhead.distanceM, distanceUnit),
+    readout.status === 'red' ? 'Slow down' : headline,
+    targetAhead && formatDistance(targetAhead.distanceM, distanceUnit),
+    readout.isEstimated && 'Estimated',
+    !isActive && 'Alerts off',
   ]
     .filter(Boolean)
     .join(' · ');

@@ -2,14 +2,13 @@
 
 import { getDistanceM, type LatLng } from '@highbeam/shared';
 import { useCallback, useState } from 'react';
-import { useRuntime } from '../../context/RuntimeContext';
 import {
   formatDirection,
   formatDistance,
   REPORT_TYPE_LABELS,
 } from '../../helpers/format';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
-import { useDistanceUnit } from '../../hooks/useStores';
+import { useDistanceUnit, useDriveState } from '../../hooks/useStores';
 import { useTargetQuery } from '../../hooks/useTargetQuery';
 import type { TargetService } from '../../services/types';
 import { AppText } from '../common/AppText';
@@ -30,11 +29,12 @@ function findNearestTargets(targets: TargetService, position: LatLng) {
 }
 
 export function NearbyList() {
-  const { drive } = useRuntime();
   const distanceUnit = useDistanceUnit();
   const openTarget = useOpenTarget();
-  // The position is read once, so rows don't reorder under the user's finger.
-  const [position] = useState(drive.store.getState().position);
+  // The first known position is kept, so rows don't reorder under the user's finger.
+  const [position, setPosition] = useState<LatLng | null>(null);
+  const firstPosition = useDriveState(state => position ?? state.position);
+  if (firstPosition !== position) setPosition(firstPosition);
   const rows = useTargetQuery(
     useCallback(
       targets => (position ? findNearestTargets(targets, position) : []),

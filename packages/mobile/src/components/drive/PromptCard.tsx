@@ -2,6 +2,7 @@
 
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MAX_DRIVING_FONT_SCALE, radii, spacing } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { XIcon } from '../common/icons';
@@ -22,6 +23,7 @@ export function PromptCard({
   onClose,
   children,
 }: PromptCardProps) {
+  useAnnouncement(title);
   return (
     <Surface
       role="group"
@@ -30,7 +32,11 @@ export function PromptCard({
       isRaised
       style={styles.card}
     >
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.header}>
           {leading}
           <View style={styles.titles}>
@@ -64,6 +70,7 @@ export function PromptCard({
 const styles = StyleSheet.create({
   // The automatic margin keeps the card at the top, clear of the car.
   card: { flexShrink: 1, marginBottom: 'auto', borderRadius: radii.xl },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1, paddingLeft: spacing.xs },

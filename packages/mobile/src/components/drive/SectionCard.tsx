@@ -27,6 +27,7 @@ export function SectionCard() {
   const color = section.isOverLimit ? 'redText' : 'text';
   return (
     <Surface
+      accessible
       testID="section-status"
       color={section.isOverLimit ? 'redSoft' : 'grouped'}
       style={styles.card}

@@ -1,8 +1,7 @@
 // The current speed in tabular digits, with its unit.
 
 import { StyleSheet, View } from 'react-native';
-import { formatSpeed, SPEED_UNIT_LABELS } from '../../helpers/format';
-import { useDriveState, useSetting } from '../../hooks/useStores';
+import { useSpeedText } from '../../hooks/useSpeedText';
 import type { ColorName } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 
@@ -12,16 +11,12 @@ interface SpeedReadoutProps {
 }
 
 export function SpeedReadout({ fontSize, color }: SpeedReadoutProps) {
-  const units = useSetting('units');
-  const speedText = useDriveState(state =>
-    formatSpeed(state.readout.speedKmh, units)
-  );
-  const unitText = SPEED_UNIT_LABELS[units];
+  const { speedText, unitText, accessibilityLabel } = useSpeedText();
   return (
     <View
       accessible
       role="img"
-      aria-label={`Speed ${speedText} ${unitText}`}
+      aria-label={accessibilityLabel}
       style={styles.readout}
     >
       <AppText

@@ -87,7 +87,12 @@ export function StatusCard() {
   };
 
   return (
-    <Surface testID="drive-status" color={background} style={styles.card}>
+    <Surface
+      accessible
+      testID="drive-status"
+      color={background}
+      style={styles.card}
+    >
       <View style={styles.summary}>
         {targetAhead ? (
           <ReportIcon type={targetAhead.target.type} size={42} hasOutline />

@@ -3,6 +3,7 @@
 import { getBoundsAround } from '@highbeam/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
 import { useTheme } from '../../context/ThemeContext';
 import { useOpenReport } from '../../hooks/useOpenReport';
@@ -39,6 +40,7 @@ export function LiveMap({
   const route = useActiveRoute();
   const openReport = useOpenReport();
   const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const [initialCamera] = useState(
     useFollowCamera(mapRef, isFollowing && isFocused)
@@ -80,7 +82,11 @@ export function LiveMap({
   const handleMarkerPress = useMarkerPress(clustered, zoomIn);
 
   function handleViewportChange(viewport: MapViewport) {
-    setMarkerWindow(current => updateMarkerWindow(current, viewport));
+    const centerYPt = (padding.top + height - padding.bottom) / 2;
+    const visibleRadiusPt = Math.hypot(width / 2, centerYPt);
+    setMarkerWindow(current =>
+      updateMarkerWindow(current, viewport, visibleRadiusPt)
+    );
     onViewportChange(viewport);
   }
 

@@ -4,6 +4,7 @@ import type { LatLng } from '@highbeam/shared';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useOpenReport } from '../../hooks/useOpenReport';
 import { useDriveState, useUser } from '../../hooks/useStores';
 import { spacing } from '../../theme/theme';
@@ -27,7 +28,7 @@ export function MapControls({
   getMapCenter,
   onRecentre,
 }: MapControlsProps) {
-  const { drive, platform } = useRuntime();
+  const { drive, platform, services } = useRuntime();
   const user = useUser();
   const openReport = useOpenReport();
   const isDriving = useDriveState(state => state.isActive);
@@ -41,11 +42,21 @@ export function MapControls({
     );
   }, [platform, sighting]);
 
+  useAndroidBack(sighting !== null, () => setSighting(null));
+
   function beginReport() {
-    const { position } = drive.store.getState();
-    if (isDriving && user && position)
+    const { position, readout } = drive.store.getState();
+    if (!isDriving || !user || !position) {
+      openReport(position ?? getMapCenter());
+    } else if (readout.status === 'noGps' && !readout.isEstimated) {
+      // A two-tap report cannot be moved, and the last position may be far behind.
+      services.toasts.showToast({
+        message: 'No GPS. Press and hold the map to place a report.',
+        tone: 'error',
+      });
+    } else {
       setSighting({ position, seenAtMs: platform.clock.now() });
-    else openReport(position ?? getMapCenter());
+    }
   }
 
   if (sighting)

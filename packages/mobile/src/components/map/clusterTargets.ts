@@ -5,11 +5,11 @@ import Supercluster from 'supercluster';
 import { CLUSTER_SIZES } from '../../config/clusters';
 import type { MapMarker } from '../../platform/mapTypes';
 import { createTargetMarkers, MARKER_Z_INDEX } from './markers';
+import { WORLD_SIZE_PT } from './markerWindow';
 
 export const MAX_MARKER_COUNT = 198;
 const MAX_CLUSTER_ZOOM = 15;
 const CLUSTER_RADIUS_PT = 38;
-const WORLD_SIZE_PT = 256;
 
 export type MarkerSubject =
   | { kind: 'target'; target: Target }

@@ -1,6 +1,7 @@
 // One onboarding step: a picture, an explanation and its buttons.
 
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radii, spacing } from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -12,20 +13,33 @@ import { RoadIllustration } from './RoadIllustration';
 
 interface OnboardingPageProps {
   step: OnboardingStep;
+  /** True while the step's permission request is open. */
+  isRequesting: boolean;
   onAccept: () => void;
   onSkip: () => void;
 }
 
 export function OnboardingPage({
   step,
+  isRequesting,
   onAccept,
   onSkip,
 }: OnboardingPageProps) {
+  useAnnouncement(step.title);
   const footer = (
     <>
-      <Button label={step.acceptLabel} onPress={onAccept} />
+      <Button
+        label={step.acceptLabel}
+        isDisabled={isRequesting}
+        onPress={onAccept}
+      />
       {step.permission !== undefined && (
-        <Button label="Not now" variant="plain" onPress={onSkip} />
+        <Button
+          label="Not now"
+          variant="plain"
+          isDisabled={isRequesting}
+          onPress={onSkip}
+        />
       )}
     </>
   );

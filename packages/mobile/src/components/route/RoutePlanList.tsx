@@ -24,6 +24,11 @@ import { Separator } from '../common/Separator';
 import { Surface } from '../common/Surface';
 import { RouteEndpoints } from './RouteEndpoints';
 
+interface RoutePlanListProps {
+  plan: RoutePlan;
+  onRetry: () => void;
+}
+
 function CameraRow({
   camera,
   distanceFromStartM,
@@ -61,7 +66,7 @@ function getCameraHeading({ cameras, unloadedStretches }: RoutePlan): string {
     : `${formatCount(cameras.length, 'camera')} on this route`;
 }
 
-function PlanSummary({ plan }: { plan: RoutePlan }) {
+function PlanSummary({ plan, onRetry }: RoutePlanListProps) {
   const { clock } = useRuntime().platform;
   const distanceUnit = useDistanceUnit();
   const { destination, distanceM, durationS } = plan.route;
@@ -95,6 +100,7 @@ function PlanSummary({ plan }: { plan: RoutePlan }) {
             tone="amber"
             icon={CloudOffIcon}
             message={`Cameras could not be loaded ${stretches.join(' and ')}.`}
+            actions={[{ label: 'Try again', onPress: onRetry }]}
           />
         )}
         <AppText role="heading" variant="label">
@@ -105,7 +111,7 @@ function PlanSummary({ plan }: { plan: RoutePlan }) {
   );
 }
 
-export function RoutePlanList({ plan }: { plan: RoutePlan }) {
+export function RoutePlanList({ plan, onRetry }: RoutePlanListProps) {
   return (
     <FlatList
       testID="route-plan"
@@ -115,7 +121,7 @@ export function RoutePlanList({ plan }: { plan: RoutePlan }) {
       }
       renderItem={({ item }) => <CameraRow {...item} />}
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={<PlanSummary plan={plan} />}
+      ListHeaderComponent={<PlanSummary plan={plan} onRetry={onRetry} />}
     />
   );
 }

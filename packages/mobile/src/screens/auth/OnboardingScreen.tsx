@@ -1,5 +1,6 @@
 // First launch: what Highbeam does, what it costs, and each permission in turn.
 
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
@@ -31,14 +32,25 @@ export function OnboardingScreen() {
     else setIsChoosingCountry(true);
   }
 
-  async function acceptStep() {
-    if (step.permission) await permissions.requestPermission(step.permission);
-    advanceStep();
+  const permissionRequest = useMutation({
+    mutationFn: permissions.requestPermission,
+    onSettled: advanceStep,
+  });
+
+  function acceptStep() {
+    if (step.permission) permissionRequest.mutate(step.permission);
+    else advanceStep();
   }
 
   if (!isChoosingCountry)
     return (
-      <OnboardingPage step={step} onAccept={acceptStep} onSkip={advanceStep} />
+      <OnboardingPage
+        key={step.title}
+        step={step}
+        isRequesting={permissionRequest.isPending}
+        onAccept={acceptStep}
+        onSkip={advanceStep}
+      />
     );
   return (
     <Screen

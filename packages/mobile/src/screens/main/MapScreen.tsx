@@ -12,6 +12,8 @@ import { MapNotices } from '../../components/map/MapNotices';
 import { MapTopBar } from '../../components/map/MapTopBar';
 import { DEFAULT_VIEW } from '../../config/countryViews';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useBatteryWarning } from '../../hooks/useBatteryWarning';
+import { useOnDriveStart } from '../../hooks/useOnDriveStart';
 import { useDriveState } from '../../hooks/useStores';
 import type { MapViewport } from '../../platform/mapTypes';
 import { sizes, spacing } from '../../theme/theme';
@@ -21,7 +23,7 @@ const ESTIMATED_PANEL_HEIGHT = 226;
 const LOOK_AHEAD_SHARE = 0.55;
 
 export function MapScreen() {
-  const { drive, services } = useRuntime();
+  const { services } = useRuntime();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const isDriving = useDriveState(state => state.isActive);
@@ -31,13 +33,8 @@ export function MapScreen() {
   const centerRef = useRef<LatLng>(DEFAULT_VIEW);
   const stopFollowing = useCallback(() => setIsFollowing(false), []);
 
-  useEffect(
-    () =>
-      drive.store.subscribe((state, previousState) => {
-        if (state.isActive && !previousState.isActive) setIsFollowing(true);
-      }),
-    [drive]
-  );
+  useBatteryWarning();
+  useOnDriveStart(() => setIsFollowing(true));
   useEffect(
     () =>
       services.settings.store.subscribe((settings, previousSettings) => {

@@ -25,7 +25,7 @@ export function RoutePreviewScreen({
   const { routes } = useRuntime().services;
   const insets = useSafeAreaInsets();
   const startDrive = useStartDrive();
-  const { data: plan, error, refetch } = useRoutePlan(destination);
+  const { plan, error, refetch } = useRoutePlan(destination);
   const mapPadding = useMemo(
     () => ({ top: insets.top, right: 0, bottom: radii.xl, left: 0 }),
     [insets.top]
@@ -56,7 +56,7 @@ export function RoutePreviewScreen({
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         {plan ? (
-          <RoutePlanList plan={plan} />
+          <RoutePlanList plan={plan} onRetry={refetch} />
         ) : (
           <RoutePlaceholder
             destinationLabel={destination.label}

@@ -2,7 +2,7 @@
 
 import { MIN_SEARCH_LENGTH, type Place } from '@highbeam/shared';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -35,6 +35,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   const results = usePlaceSearch(query);
 
   function openPlace(place: Place) {
+    Keyboard.dismiss();
     search.addRecentPlace(place);
     navigation.navigate('PlaceDetail', { place });
   }
@@ -48,7 +49,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
           message={`Type at least ${MIN_SEARCH_LENGTH} letters of a town, street or place.`}
         />
       );
-    if (results.isError)
+    if (results.isLoading) return <LoadingState label="Searching" />;
+    if (results.error)
       return (
         <ErrorState
           title="Search is unavailable"
@@ -56,8 +58,6 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
           onRetry={results.refetch}
         />
       );
-    if (results.isPending || results.isPlaceholderData)
-      return <LoadingState label="Searching" />;
     return (
       <EmptyState
         icon={MapPinIcon}
@@ -83,7 +83,8 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
   return (
     <Screen title={<SearchInput text={text} onChange={setText} />}>
       <FlatList
-        data={isSearching ? results.data : recentPlaces}
+        data={isSearching ? results.places : recentPlaces}
+        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         keyExtractor={place => place.id}
         ItemSeparatorComponent={Separator}

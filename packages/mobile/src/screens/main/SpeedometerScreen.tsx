@@ -16,6 +16,7 @@ import { HeadUpDisplay } from '../../components/drive/HeadUpDisplay';
 import { SectionCard } from '../../components/drive/SectionCard';
 import { SpeedReadout } from '../../components/drive/SpeedReadout';
 import { StatusCard } from '../../components/drive/StatusCard';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useDriveState } from '../../hooks/useStores';
 import { radii, spacing } from '../../theme/theme';
 import type { ScreenProps } from '../types';
@@ -25,12 +26,22 @@ const SPEED_FONT_SHARE = 0.4;
 
 export function SpeedometerScreen({ navigation }: ScreenProps<'Speedometer'>) {
   const { width, height } = useWindowDimensions();
-  const isSpeeding = useDriveState(state => state.readout.status === 'red');
+  const status = useDriveState(state => state.readout.status);
+  const isSpeeding = status === 'red';
+  const hasAlert = isSpeeding || status === 'amber';
   const [isHeadUp, setIsHeadUp] = useState(false);
   const isLandscape = width > height;
   const dialWidth = isLandscape ? width / 2 : width;
   const speedFontSize = Math.min(dialWidth, height) * SPEED_FONT_SHARE;
   const signSize = speedFontSize * (isLandscape ? 0.6 : 0.7);
+  const statusCards = (
+    <View style={styles.cards}>
+      <SectionCard />
+      <StatusCard />
+    </View>
+  );
+
+  useAndroidBack(isHeadUp, () => setIsHeadUp(false));
 
   if (isHeadUp)
     return (
@@ -54,15 +65,13 @@ export function SpeedometerScreen({ navigation }: ScreenProps<'Speedometer'>) {
               color={isSpeeding ? 'white' : 'text'}
             />
             <ActiveLimitSign size={signSize} />
-            <View style={styles.prompts}>
-              <DrivePrompts />
-            </View>
           </Surface>
           <View style={[styles.details, isLandscape && styles.fill]}>
-            <View style={styles.cards}>
-              <SectionCard />
-              <StatusCard />
-            </View>
+            {hasAlert ? (
+              statusCards
+            ) : (
+              <DrivePrompts>{statusCards}</DrivePrompts>
+            )}
             <View style={styles.controls}>
               <RoundButton
                 isLarge
@@ -97,12 +106,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
     borderRadius: radii.xl,
-  },
-  prompts: {
-    position: 'absolute',
-    inset: spacing.sm,
-
-    pointerEvents: 'box-none',
   },
   details: { minWidth: 244, justifyContent: 'space-between', gap: spacing.md },
   cards: { gap: spacing.sm },

@@ -11,7 +11,7 @@ import { LiveMap } from '../LiveMap';
 
 const Stack = createNativeStackNavigator();
 
-async function renderLiveMap() {
+async function renderLiveMap({ boundsRadiusM = 500 } = {}) {
   const MapView = jest.fn(() => null);
   const platform = createTestPlatform({ MapView });
   platform.server.addCamera(movePoint(TEST_POSITION, 0, 300));
@@ -47,19 +47,20 @@ async function renderLiveMap() {
         headingDeg: 0,
         accuracyM: 5,
       });
-      getMapProps().onViewportChange({
-        center,
-        zoom: 16,
-        headingDeg: 0,
-        bounds: getBoundsAround(center, 500),
-      });
+      if (platform.lifecycle.isForeground())
+        getMapProps().onViewportChange({
+          center,
+          zoom: 16,
+          headingDeg: 0,
+          bounds: getBoundsAround(center, boundsRadiusM),
+        });
       await platform.clock.advanceTime(1000);
     });
     return center;
   }
 
   await driveTo(0);
-  return { getMapProps, driveTo };
+  return { getMapProps, driveTo, runtime };
 }
 
 test('a fix moves the user marker', async () => {
@@ -75,4 +76,23 @@ test('a fix leaves the pins referentially equal, so none re-renders', async () =
   expect(markers).toHaveLength(1);
   expect(getMapProps().markers).toBe(markers);
   expect(getMapProps().onMarkerPress).toBe(onMarkerPress);
+});
+
+test('a pin on screen is drawn when the reported bounds exclude it', async () => {
+  const { getMapProps } = await renderLiveMap({ boundsRadiusM: 100 });
+  expect(getMapProps().markers).toHaveLength(1);
+});
+
+test('a fix in the background is rendered only on the return to the foreground', async () => {
+  const { getMapProps, driveTo, runtime } = await renderLiveMap();
+  const { lifecycle } = runtime.platform;
+  await act(runtime.drive.startDrive);
+  await act(async () => lifecycle.setForeground(false));
+  const { userMarker } = getMapProps();
+
+  const position = await driveTo(14);
+  expect(getMapProps().userMarker).toEqual(userMarker);
+
+  await act(async () => lifecycle.setForeground(true));
+  expect(getMapProps().userMarker).toMatchObject(position);
 });
