@@ -11,6 +11,8 @@ export const DAILY_REPORT_LIMIT = 20;
 export const CAMERA_ACTIVATION_NET_VOTES = 2;
 export const CAMERA_DISPUTE_NET_VOTES = -3;
 export const EVENT_REMOVAL_NET_VOTES = -3;
+/** Bounds the queue. Further cameras appear as these are dealt with. */
+export const MAX_MODERATION_SECTION_LENGTH = 200;
 export const DELETED_USER_NICKNAME = 'deleted user';
 
 const EVENT_EXTENSION_PER_UP_VOTE_MS = 30 * MINUTE_MS;

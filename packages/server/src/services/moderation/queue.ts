@@ -1,32 +1,55 @@
 // The moderation queue: disputed cameras, those with a standing problem, and
 // hidden ones, in that order.
 
-import type { ModerationCamera } from '@highbeam/shared';
-import { count, desc, eq, ne, sql } from 'drizzle-orm';
+import {
+  MAX_MODERATION_SECTION_LENGTH,
+  type ModerationCamera,
+} from '@highbeam/shared';
+import { and, count, desc, eq, ne, notExists, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../db/client';
 import { cameras, isDisputed, problems } from '../../db/schema';
 import { selectCamerasWithSubmitter } from '../reports/cameraRows';
 import { serializeCameraDetail } from '../reports/serializers';
 
-/** Bounds the response. Further cameras appear as these are dealt with. */
-const MAX_SECTION_LENGTH = 200;
+/** Matches one problem per camera, so that a section's limit counts cameras. */
+function isNewestProblem(database: Queryable) {
+  const newer = alias(problems, 'newer');
+  return notExists(
+    database
+      .select()
+      .from(newer)
+      .where(
+        and(
+          eq(newer.cameraId, problems.cameraId),
+          sql`(${newer.createdAt}, ${newer.userId}) > (${problems.createdAt}, ${problems.userId})`
+        )
+      )
+  );
+}
 
-/** A camera can occur more than once in the result. */
+/** A camera that changes between the queries can occur in two sections. */
 async function selectQueueRows(database: Queryable) {
   const sections = await Promise.all([
     selectCamerasWithSubmitter(database)
       .where(isDisputed(cameras))
       .orderBy(desc(cameras.createdAt))
-      .limit(MAX_SECTION_LENGTH),
+      .limit(MAX_MODERATION_SECTION_LENGTH),
     selectCamerasWithSubmitter(database)
       .innerJoin(problems, eq(problems.cameraId, cameras.id))
-      .where(ne(cameras.status, 'hidden'))
+      .where(
+        and(
+          ne(cameras.status, 'hidden'),
+          sql`not (${isDisputed(cameras)})`,
+          isNewestProblem(database)
+        )
+      )
       .orderBy(desc(problems.createdAt))
-      .limit(MAX_SECTION_LENGTH),
+      .limit(MAX_MODERATION_SECTION_LENGTH),
     selectCamerasWithSubmitter(database)
       .where(eq(cameras.status, 'hidden'))
       .orderBy(desc(cameras.hiddenAt))
-      .limit(MAX_SECTION_LENGTH),
+      .limit(MAX_MODERATION_SECTION_LENGTH),
   ]);
   return sections.flat();
 }
