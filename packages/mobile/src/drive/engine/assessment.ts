@@ -3,9 +3,9 @@
 import { KMH_PER_MPS, type Target } from '@highbeam/shared';
 import type { Settings } from '../../config/settings';
 import type { TargetAhead } from '../types';
-import { getSpeedKmh, isFixPrecise, type Motion } from './motion';
+import { getAccuracyM, getSpeedKmh, isFixPrecise, type Motion } from './motion';
 import { hasFreshFix, type Pose } from './pose';
-import type { Section } from './section';
+import { getMinAverageKmh, type Section } from './section';
 import { checkSpeed, type SpeedCheck } from './speedWarning';
 import { getLimitKmh, getTargetLimit } from './targetRules';
 import { listTargetsAhead } from './targetsAhead';
@@ -63,10 +63,12 @@ function checkCameraSpeed(
 
 function checkSectionAverage(
   section: Section | null,
+  accuracyM: number,
   { toleranceKmh }: Settings
 ): SpeedCheck | null {
   if (!section || section.divergenceM > 0) return null;
-  const { entryCamera: target, remainingM: distanceM, averageKmh } = section;
+  const { entryCamera: target, remainingM: distanceM } = section;
+  const averageKmh = getMinAverageKmh(section, accuracyM);
   const alert = { kind: 'section', target, distanceM } as const;
   return checkSpeed(alert, averageKmh, getTargetLimit(target), toleranceKmh);
 }
@@ -105,7 +107,7 @@ export function assessSituation(
       limitingCamera && checkCameraSpeed(limitingCamera, speedKmh, settings),
     sectionCheck:
       freshFix && isFixPrecise(freshFix)
-        ? checkSectionAverage(state.section, settings)
+        ? checkSectionAverage(state.section, getAccuracyM(freshFix), settings)
         : null,
   };
 }

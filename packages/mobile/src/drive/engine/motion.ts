@@ -19,6 +19,7 @@ const MAX_PLAUSIBLE_SPEED_MPS = 150;
 const NOMINAL_FIX_INTERVAL_MS = 1000;
 const MAX_DELIVERY_JITTER_MS = 5000;
 const MIN_SUSPENSION_DISTANCE_M = 200;
+const MAX_RELIABLE_SPEED_AGE_MS = 60_000;
 
 export interface Motion {
   /** The last accepted fix. */
@@ -28,8 +29,10 @@ export interface Motion {
   headingAnchor: Fix;
   /** Time since the previous fix; null for a first fix or a position jump. */
   intervalMs: number | null;
-  /** The reported speed, or else the speed between the last two fixes. */
+  /** The reported speed, or else the speed between two fixes. */
   estimatedSpeedMps: number;
+  /** Time since the last fix with a reliable speed; Infinity before the first. */
+  reliableSpeedAgeMs: number;
   receivedAt: ReceiptTime;
 }
 
@@ -130,6 +133,11 @@ function getMovementHeadingDeg(anchor: Fix, fix: Fix): number | null {
     : null;
 }
 
+/** An imprecise fix, as from a cell tower, reports 0 or no speed for a moving car. */
+function hasReliableSpeed(fix: Fix): boolean {
+  return isFixPrecise(fix) || (fix.speedMps ?? 0) >= MAX_STATIONARY_SPEED_MPS;
+}
+
 function createMotion(fix: Fix, receivedAt: ReceiptTime): Motion {
   const { lat, lng } = fix;
   return {
@@ -138,6 +146,7 @@ function createMotion(fix: Fix, receivedAt: ReceiptTime): Motion {
     headingAnchor: fix,
     intervalMs: null,
     estimatedSpeedMps: fix.speedMps ?? 0,
+    reliableSpeedAgeMs: hasReliableSpeed(fix) ? 0 : Infinity,
     receivedAt,
   };
 }
@@ -167,6 +176,11 @@ export function advanceMotion(
   const headingDeg =
     getDeviceHeadingDeg(fix) ??
     getMovementHeadingDeg(previous.headingAnchor, fix);
+  const reliableSpeedAgeMs = hasReliableSpeed(fix)
+    ? 0
+    : previous.reliableSpeedAgeMs + intervalMs;
+  const shouldKeepSpeed =
+    !hasReliableSpeed(fix) && reliableSpeedAgeMs <= MAX_RELIABLE_SPEED_AGE_MS;
   return {
     fix,
     position: {
@@ -176,7 +190,10 @@ export function advanceMotion(
     },
     headingAnchor: headingDeg === null ? previous.headingAnchor : fix,
     intervalMs,
-    estimatedSpeedMps: fix.speedMps ?? movedM / intervalS,
+    estimatedSpeedMps: shouldKeepSpeed
+      ? previous.estimatedSpeedMps
+      : (fix.speedMps ?? movedM / intervalS),
+    reliableSpeedAgeMs,
     receivedAt,
   };
 }

@@ -19,6 +19,8 @@ const MIN_SECTION_LENGTH_M = 150;
 const MIN_CHORD_LENGTH_M = 50;
 /** Over a shorter time, position noise dominates the average. */
 const MIN_AVERAGING_MS = 10_000;
+/** Farther than this from the last fix, the time of passing the entry is unknown. */
+const MAX_ENTRY_INTERPOLATION_M = 150;
 // The car has turned away once it has driven this far at this angle to the exit.
 const DIVERGENCE_ANGLE_DEG = 70;
 const MAX_DIVERGENCE_M = 250;
@@ -54,7 +56,10 @@ function startSection(
   // Only the part of the movement that lies past the entry camera counts.
   const beforeEntryM = getDistanceM(from.position, entryCamera);
   const afterEntryM = getDistanceM(entryCamera, to.position);
-  const fraction = afterEntryM / Math.max(beforeEntryM + afterEntryM, 1);
+  const fraction =
+    beforeEntryM <= MAX_ENTRY_INTERPOLATION_M
+      ? afterEntryM / Math.max(beforeEntryM + afterEntryM, 1)
+      : 0;
 
   const rangeM = maxLengthM - afterEntryM;
   const candidates = findEnabledTargets(to.position, rangeM, input).filter(
@@ -137,6 +142,16 @@ export function measureSection(section: Section, pose: Pose): Section {
         ? Math.round((distanceM / (durationMs / 1000)) * KMH_PER_MPS)
         : null,
   };
+}
+
+/** Returns the average less what an error of `accuracyM` at each end can add to it. */
+export function getMinAverageKmh(
+  { averageKmh, durationMs }: Section,
+  accuracyM: number
+): number | null {
+  if (averageKmh === null) return null;
+  const errorMps = (2 * accuracyM) / (durationMs / 1000);
+  return averageKmh - Math.floor(errorMps * KMH_PER_MPS);
 }
 
 /** Drops the checkpoint's offset, which is meaningless on another route. */

@@ -205,6 +205,16 @@ describe('tunnel', () => {
     });
   });
 
+  it('keeps the last speed through an imprecise fix that reports a speed of 0', () => {
+    const degradedFixes = fixes.map(fix =>
+      fix.t === 10_000 ? { ...fix, speedMps: 0, accuracyM: 65 } : fix
+    );
+    const { alerts } = runScenario([camera], degradedFixes, {
+      route: straightRoute,
+    });
+    expect(alerts).toEqual(result.alerts);
+  });
+
   it('estimates nothing without a route', () => {
     expect(runScenario([camera], fixes).alerts).toEqual([]);
   });

@@ -44,6 +44,20 @@ describe('average-speed section', () => {
     expect(runScenario(cameras, fixes).listAlertTimesS('section')).toEqual([]);
   });
 
+  it('does not warn at the limit because of position noise', () => {
+    const fixes = driveNorth(-110, {
+      speedKmh: 80,
+      durationS: 40,
+      readings: { accuracyM: 10 },
+    });
+    const warningTimesS = Array.from({ length: 30 }).flatMap((_, seed) =>
+      runScenario(cameras, addPositionNoise(fixes, 5, seed)).listAlertTimesS(
+        'section'
+      )
+    );
+    expect(warningTimesS).toEqual([]);
+  });
+
   it('uses the entry camera’s limit', () => {
     const targets = [
       buildAverageCamera(0, { limitKmh: 100 }),
@@ -152,6 +166,19 @@ describe('average-speed section', () => {
       { route }
     ).getReadoutAt(130);
     expect(section).toMatchObject({ averageKmh: 43, remainingM: 800 });
+  });
+
+  it('excludes the speed before an entry camera inside a tunnel', () => {
+    const fixes = driveNorth(
+      -2100,
+      { speedKmh: 120, durationS: 3 },
+      { speedKmh: 120, durationS: 60, isTunnel: true },
+      { speedKmh: 80, durationS: 30, isTunnel: true },
+      { speedKmh: 80, durationS: 11 }
+    );
+    expect(
+      runScenario(cameras, fixes).getReadoutAt(103).section.averageKmh
+    ).toBe(80);
   });
 
   it('ends when the exit camera was passed inside a tunnel', () => {
