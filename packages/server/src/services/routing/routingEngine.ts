@@ -2,6 +2,7 @@
 // each of its failures into a 503.
 
 import { ROUTE_UNAVAILABLE_MESSAGE } from '@highbeam/shared';
+import { Semaphore, withTimeout } from 'async-mutex';
 import type { Settings } from '../../config/settings';
 import { ServiceError } from '../../errors';
 import type { Logger } from '../../logger';
@@ -11,8 +12,9 @@ import type { RoutingEngine } from './types';
 
 type RoutingSettings = Pick<Settings, 'regionDir' | 'valhallaUrl'>;
 
-export const MAX_PENDING_ROUTES = 32;
-/** Shorter than the app's 15 s request timeout. */
+export const MAX_CONCURRENT_ROUTES = 32;
+// Together, these are shorter than the app's 15 s request timeout.
+const DEFAULT_QUEUE_TIMEOUT_MS = 3000;
 const DEFAULT_TIMEOUT_MS = 8000;
 
 const UNCONFIGURED_ENGINE: RoutingEngine = {
@@ -35,25 +37,26 @@ function selectEngine(
 export function createRoutingEngine(
   settings: RoutingSettings,
   logger: Logger,
-  { timeoutMs = DEFAULT_TIMEOUT_MS } = {}
+  {
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    queueTimeoutMs = DEFAULT_QUEUE_TIMEOUT_MS,
+  } = {}
 ): RoutingEngine {
   const engine = selectEngine(settings, timeoutMs, logger);
-  let pendingCount = 0;
+  const semaphore = withTimeout(
+    new Semaphore(MAX_CONCURRENT_ROUTES),
+    queueTimeoutMs,
+    new Error(`Route was queued for more than ${queueTimeoutMs} ms`)
+  );
 
   return {
     async findRoute(request) {
-      pendingCount += 1;
       try {
-        if (pendingCount > MAX_PENDING_ROUTES) {
-          throw new Error(`More than ${MAX_PENDING_ROUTES} routes are pending`);
-        }
-        return await engine.findRoute(request);
+        return await semaphore.runExclusive(() => engine.findRoute(request));
       } catch (cause) {
         throw new ServiceError('unavailable', ROUTE_UNAVAILABLE_MESSAGE, {
           cause,
         });
-      } finally {
-        pendingCount -= 1;
       }
     },
     close: () => engine.close(),

@@ -21,7 +21,7 @@ import {
   activateTileDirectory,
   removeInactiveTileDirectories,
 } from '../regionDirectory';
-import { createRoutingEngine, MAX_PENDING_ROUTES } from '../routingEngine';
+import { createRoutingEngine, MAX_CONCURRENT_ROUTES } from '../routingEngine';
 
 const OLD_CORNER = { lat: 52.1, lng: 5.1 };
 const NEW_CORNER = { lat: 48.1, lng: 11.1 };
@@ -46,13 +46,14 @@ async function installTiles(regionDir, corner) {
   await removeInactiveTileDirectories(regionDir);
 }
 
-function startEngine(regionDir = sharedRegionDir) {
+function startEngine(regionDir = sharedRegionDir, queueTimeoutMs = TIMEOUT_MS) {
   const pids = [];
   const logger = createLogger('info', {
     write: line => pids.push(JSON.parse(line).routingPid),
   });
   const engine = createRoutingEngine({ regionDir, valhallaUrl: null }, logger, {
     timeoutMs: TIMEOUT_MS,
+    queueTimeoutMs,
   });
   onTestFinished(() => engine.close());
   return { engine, pids };
@@ -80,6 +81,8 @@ test('times out on a frozen process, then recovers', async () => {
 
   vi.useFakeTimers();
   const frozenRoute = engine.findRoute(OLD_REQUEST);
+  // The routing timeout starts once the request has left the queue.
+  await vi.advanceTimersByTimeAsync(0);
   vi.advanceTimersByTime(TIMEOUT_MS);
   vi.useRealTimers();
 
@@ -87,10 +90,19 @@ test('times out on a frozen process, then recovers', async () => {
   expect(await engine.findRoute(OLD_REQUEST)).not.toBeNull();
 });
 
-test('refuses a request past the queue limit and finishes the others', async () => {
-  const { engine, pids } = startEngine();
+test('answers a burst that exceeds the concurrency limit', async () => {
+  const { engine } = startEngine();
+  const routes = Array.from({ length: 3 * MAX_CONCURRENT_ROUTES }, () =>
+    engine.findRoute(OLD_REQUEST)
+  );
+
+  expect(await Promise.all(routes)).not.toContain(null);
+});
+
+test('refuses a request past the queue timeout and finishes the others', async () => {
+  const { engine, pids } = startEngine(sharedRegionDir, 50);
   process.kill(pids[0], 'SIGSTOP');
-  const queuedRoutes = Array.from({ length: MAX_PENDING_ROUTES }, () =>
+  const queuedRoutes = Array.from({ length: MAX_CONCURRENT_ROUTES }, () =>
     engine.findRoute(OLD_REQUEST)
   );
 
