@@ -49,6 +49,7 @@ function buildExtract() {
   extract.addStreet(UPPINGHAM, { name: 'High Street' });
   extract.addStreet(BERLIN, { name: 'Hauptstraße' });
   extract.addNode(OAKHAM, { amenity: 'pub', name: 'Fox & Hounds' });
+  extract.addNode(OAKHAM, { office: 'company', name: 'Rutland Radio' });
   addAddress(OAKHAM, 'High Street', '12', { 'addr:postcode': 'LE15 6AL' });
   addAddress(OAKHAM, 'High Street', '12A');
   addAddress(OAKHAM, 'High Street', '120');
@@ -116,6 +117,13 @@ describe('matching', () => {
     ['a number with a letter', '12a high street', '12A High Street'],
     ['a number and a typo', '120 hihg street', '120 High Street'],
     ['a full address', '12 High St, Oakham, LE15 6AL, UK', '12 High Street'],
+    ['a county', 'Oakham, Rutland', 'Oakham'],
+    [
+      'a county inside an address',
+      '12 High St Oakham Leics LE15 6AL',
+      '12 High Street',
+    ],
+    ['its kind', 'fox and hounds pub', 'Fox & Hounds'],
     ['a number that is not mapped', '99 high street', 'High Street'],
   ])('finds a place typed with %s', async (_description, text, name) => {
     expect(await findFirstPlace(text)).toMatchObject({ name });
@@ -158,10 +166,13 @@ describe('ranking', () => {
     expect(await findFirstPlace('high st', near)).toMatchObject({ locality });
   });
 
-  test('prefers the town that was typed to the nearest one', async () => {
-    const place = await findFirstPlace('high street uppingham', OAKHAM);
-    expect(place.locality).toBe('Uppingham');
-  });
+  test.each(['high street uppingham', 'high street in uppingham'])(
+    'prefers the town in %j to the nearest one',
+    async text => {
+      const place = await findFirstPlace(text, OAKHAM);
+      expect(place.locality).toBe('Uppingham');
+    }
+  );
 
   test('puts a town before a nearer street named after it', async () => {
     expect((await findFirstPlace('upping', OAKHAM)).name).toBe('Uppingham');
@@ -171,10 +182,13 @@ describe('ranking', () => {
     expect((await findFirstPlace('paris')).country).toBe('France');
   });
 
-  test('keeps to the country that was typed', async () => {
-    const places = await requestPlaces(server.url, 'Paris, United States');
-    expect(places.map(place => place.country)).toEqual(['United States']);
-  });
+  test.each(['Paris, United States', 'Paris, Texas, USA'])(
+    'keeps to the country in %j',
+    async text => {
+      const places = await requestPlaces(server.url, text);
+      expect(places.map(place => place.country)).toEqual(['United States']);
+    }
+  );
 
   test.each([0, BAKERY_COUNT - 1])(
     'finds the nearest of more namesakes than one scan reads (index %i)',

@@ -1,7 +1,7 @@
 // Turns the words of a query into its possible readings: a name, an address,
 // or either of them followed by a country.
 
-import { COUNTRY_NAMES } from '@highbeam/shared';
+import { COUNTRY_NAMES, MIN_SEARCH_LENGTH } from '@highbeam/shared';
 import { isNumeric, splitWords } from './searchText';
 
 export interface WordPattern {
@@ -27,9 +27,10 @@ export interface Interpretation {
 const OMITTED_WORD_PENALTY = 6;
 /** Ranks a street below its own addresses, and above far-away ones. */
 const OMITTED_NUMBER_PENALTY = 18;
+const MAX_TRUNCATED_WORD_COUNT = 6;
 const MAX_HOUSE_NUMBER_CANDIDATES = 2;
 const MIN_STREET_WORD_LENGTH = 3;
-const OPTIONAL_WORDS = ['the', 'and', 'und', 'et'];
+const OPTIONAL_WORDS = ['the', 'and', 'und', 'et', 'in'];
 
 // Each abbreviation matches its full words, and each full word its abbreviation.
 const ABBREVIATIONS = Object.entries({
@@ -50,8 +51,13 @@ const ABBREVIATIONS = Object.entries({
 });
 
 const COUNTRY_SUFFIXES = [
+  // The first match wins, and these two end in another country's name.
+  ['GB', 'Northern Ireland'],
+  ['US', 'New Mexico'],
   ...Object.entries(COUNTRY_NAMES),
   ['GB', 'UK'],
+  ['GB', 'England'],
+  ['GB', 'Scotland'],
   ['US', 'USA'],
 ].map(([code, name]) => ({ code, words: splitWords(name) }));
 
@@ -127,18 +133,43 @@ export function splitCountry(words: string[]) {
   };
 }
 
-function interpretWithCountry(words: string[]): Interpretation[] {
-  const { placeWords, countryCode } = splitCountry(words);
-  if (countryCode === null) return [];
+export function interpretInCountry(
+  placeWords: string[],
+  countryCode: string | null
+): Interpretation[] {
   return interpretAsPlace(placeWords).map(interpretation => ({
     ...interpretation,
     countryCode,
   }));
 }
 
+/**
+ * Reads `words` without their last word, then without the last two, and so on,
+ * because counties, states and kinds of place are not indexed. A trailing
+ * country still applies. Returns one group of readings for each length.
+ */
+export function listTruncatedInterpretations(
+  words: string[]
+): Interpretation[][] {
+  const { placeWords, countryCode } = splitCountry(words);
+  return Array.from({ length: MAX_TRUNCATED_WORD_COUNT }, (_, index) =>
+    placeWords.slice(0, -1 - index)
+  )
+    .filter(
+      leadingWords =>
+        leadingWords.join('').length >= MIN_SEARCH_LENGTH &&
+        !leadingWords.every(isNumeric)
+    )
+    .map(leadingWords => interpretInCountry(leadingWords, countryCode));
+}
+
 /** `words` must not be empty. Of equivalent readings, the first is kept. */
 export function listInterpretations(words: string[]): Interpretation[] {
-  const all = [...interpretAsPlace(words), ...interpretWithCountry(words)];
+  const { placeWords, countryCode } = splitCountry(words);
+  const all = [
+    ...interpretAsPlace(words),
+    ...(countryCode ? interpretInCountry(placeWords, countryCode) : []),
+  ];
   const keys = all.map(({ tokens, houseNumber }) =>
     [houseNumber, ...tokens.map(([typed]) => typed.text).sort()].join(' ')
   );
