@@ -6,7 +6,7 @@ import {
   resetCodeRequestSchema,
   resetRequestSchema,
 } from '@highbeam/shared';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import type { ServerContext } from '../context';
 import {
   requestResetCode,
@@ -18,6 +18,10 @@ import { createThrottle } from '../services/throttling/throttle';
 import { requireToken, type Authenticator } from './authentication';
 import { parseInput } from './parseInput';
 import { getClientKey, throttleByAddress } from './throttle';
+
+function getAttemptKey(email: string, request: Request): string {
+  return `${email} ${getClientKey(request)}`;
+}
 
 export function createAuthRouter(
   context: ServerContext,
@@ -34,6 +38,11 @@ export function createAuthRouter(
   );
   const attemptsByEmail = createThrottle(database, 'passwordAttempt');
 
+  async function resetAttemptCounts(email: string, request: Request) {
+    await attemptsByAddress.resetCount(getAttemptKey(email, request));
+    await attemptsByEmail.resetCount(email);
+  }
+
   router.post('/auth/register', throttleSignUp, async (request, response) => {
     const body = parseInput(registerRequestSchema, request.body);
     response.status(201).json(await registerUser(context, body));
@@ -41,13 +50,11 @@ export function createAuthRouter(
 
   router.post('/auth/login', throttleSignIn, async (request, response) => {
     const body = parseInput(loginRequestSchema, request.body);
-    const emailAndAddress = `${body.email} ${getClientKey(request)}`;
     // Counted before the check, so that parallel guesses cannot pass the limit.
-    await attemptsByAddress.countRequest(emailAndAddress);
+    await attemptsByAddress.countRequest(getAttemptKey(body.email, request));
     await attemptsByEmail.countRequest(body.email);
     const session = await signIn(context, body);
-    await attemptsByAddress.resetCount(emailAndAddress);
-    await attemptsByEmail.resetCount(body.email);
+    await resetAttemptCounts(body.email, request);
     response.json(session);
   });
 
@@ -65,7 +72,9 @@ export function createAuthRouter(
 
   router.post('/auth/reset', throttleReset, async (request, response) => {
     const body = parseInput(resetRequestSchema, request.body);
-    response.json(await resetPassword(context, body));
+    const session = await resetPassword(context, body);
+    await resetAttemptCounts(body.email, request);
+    response.json(session);
   });
 
   return router;

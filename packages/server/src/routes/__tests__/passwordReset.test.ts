@@ -74,6 +74,19 @@ async function startApiWithMailer(mailer) {
   return otherApi;
 }
 
+test('a reset clears the wrong-password throttle on every instance', async () => {
+  const otherApi = await startApiWithMailer(null);
+  const { email } = await api.createUser();
+  const postLogin = password =>
+    otherApi.send('POST /auth/login', null, { email, password });
+  await Promise.all(Array.from({ length: 10 }, () => postLogin('wrong')));
+  expect((await postLogin('wrong')).status).toBe(429);
+
+  await postReset(email, await receiveCode(email));
+
+  expect((await postLogin(NEW_PASSWORD)).status).toBe(200);
+});
+
 test('the mail names its sender and subject', async () => {
   const { email } = await api.createUser();
   await receiveCode(email);

@@ -16,6 +16,12 @@ export interface Throttle {
   resetCount(subject: string): Promise<void>;
 }
 
+/** Another instance may reset these counters, so their blocks are not cached. */
+const RESETTABLE_NAMES: ThrottleName[] = [
+  'passwordAttempt',
+  'passwordAttemptByAddress',
+];
+
 /** Bounds the key's length, and keeps emails and addresses out of the table. */
 function hashSubject(subject: string): string {
   return hash('sha256', subject, 'base64url');
@@ -47,7 +53,9 @@ export function createThrottle(
     points: requestCount,
     duration: windowS,
     // Further requests past the limit are refused without a query.
-    inMemoryBlockOnConsumed: requestCount + 1,
+    inMemoryBlockOnConsumed: RESETTABLE_NAMES.includes(name)
+      ? undefined
+      : requestCount + 1,
   });
   return {
     async countRequest(subject) {
