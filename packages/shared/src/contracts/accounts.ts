@@ -13,6 +13,9 @@ export const RESET_CODE_LENGTH = 6;
 export const RESET_CODE_LIFETIME_MINUTES = 10;
 
 const MAX_EMAIL_LENGTH = 254;
+// Zod's pattern refuses "r&d@example.com" and domains such as "müller.example".
+const EMAIL_PATTERN =
+  /^[\w#$&'*+/=?^~-]+(\.[\w#$&'*+/=?^~-]+)*@([\p{L}\d][\p{L}\p{M}\d-]*\.)+\p{L}[\p{L}\p{M}\d-]+$/u;
 // These reorder letters on screen, which would let a nickname pose as another.
 const BIDI_OVERRIDE_PATTERN = /[\u202d\u202e]/;
 
@@ -45,9 +48,10 @@ export const emailSchema = z
   .string('Enter your email address.')
   .trim()
   .toLowerCase()
+  .normalize('NFC')
   .min(1, 'Enter your email address.')
   .max(MAX_EMAIL_LENGTH, 'That email address is too long.')
-  .regex(z.regexes.email, 'Enter an email address like name@example.com.');
+  .regex(EMAIL_PATTERN, 'Enter an email address like name@example.com.');
 
 const currentPasswordSchema = z
   .string('Enter your password.')

@@ -15,6 +15,8 @@ const VALID_REQUEST = {
 test.each([
   ['email', ' Driver@Example.com ', 'driver@example.com'],
   ['email', "o'neil+car@example.co.uk", "o'neil+car@example.co.uk"],
+  ['email', 'R&D@example.com', 'r&d@example.com'],
+  ['email', 'info@Mu\u0308ller.example', 'info@m\u00fcller.example'],
   ['password', ' spaces stay ', ' spaces stay '],
   ['nickname', '  Night \u00a0 Owl\n', 'Night Owl'],
   ['nickname', 'Rene\u0301e', 'Ren\u00e9e'],
@@ -31,6 +33,7 @@ test.each([
 test.each([
   ['email', '', 'Enter your email'],
   ['email', 'driver@example', 'email address like'],
+  ['email', 'first,second@example.com', 'email address like'],
   ['password', undefined, 'Enter your password'],
   ['password', '1234567', 'password needs at least 8'],
   ['password', 'x'.repeat(129), 'password can have up to 128'],
