@@ -1,5 +1,6 @@
 // Reads and validates the server's environment variables.
 
+import { userInfo } from 'node:os';
 import { z } from 'zod';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'] as const;
@@ -71,6 +72,16 @@ const environmentSchema = z
 
 export type Settings = z.output<typeof environmentSchema>;
 
+/** Defaults to the process's user, as psql does; `pg` reads only PGUSER and USER. */
+function addDefaultUser(
+  databaseUrl: string,
+  { PGUSER, USER }: Record<string, string | undefined>
+): string {
+  if (PGUSER || USER || /@|[?&]user=/.test(databaseUrl)) return databaseUrl;
+  const separator = databaseUrl.includes('?') ? '&' : '?';
+  return `${databaseUrl}${separator}user=${encodeURIComponent(userInfo().username)}`;
+}
+
 /** Values are trimmed, and an empty value counts as unset. */
 export function readSettings(
   environment: Record<string, string | undefined>
@@ -83,7 +94,10 @@ export function readSettings(
       ])
     )
   );
-  if (result.success) return result.data;
+  if (result.success) {
+    const databaseUrl = addDefaultUser(result.data.databaseUrl, environment);
+    return { ...result.data, databaseUrl };
+  }
   throw new SettingsError(
     result.error.issues
       .map(issue => `${issue.path.join('.')} ${issue.message}`)

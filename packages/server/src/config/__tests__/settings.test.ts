@@ -1,3 +1,4 @@
+import { userInfo } from 'node:os';
 import { expect, test } from 'vitest';
 import { readSettings } from '../settings';
 
@@ -12,6 +13,15 @@ test('defaults to loopback with no trusted proxy, mail or routing', () => {
     regionDir: null,
     valhallaUrl: null,
   });
+});
+
+test('connects as the process’s user when nothing names a database user', () => {
+  const { databaseUrl } = readSettings({
+    DATABASE_URL: 'postgres:///highbeam?host=/run/postgresql',
+  });
+  expect(new URL(databaseUrl).searchParams.get('user')).toBe(
+    userInfo().username
+  );
 });
 
 test('ignores spaces and line ends around a value', () => {
