@@ -33,7 +33,11 @@ export function createNativePlatform(): Platform {
     device: {
       os,
       appVersion,
-      regionSpeedUnit: getRegionSpeedUnit(regionCode),
+      // Lazy because loading the country borders would dominate start-up time,
+      // and only a launch without stored settings reads it.
+      get regionSpeedUnit() {
+        return getRegionSpeedUnit(regionCode);
+      },
       createUuid: () => HighbeamDevice.createUuid(),
     },
     lifecycle: createLifecycle(HighbeamDevice),
