@@ -2,6 +2,7 @@
 
 import {
   CAMERA_DISPUTE_NET_VOTES,
+  MAX_MODERATION_SECTION_LENGTH,
   type ModerationCamera,
 } from '@highbeam/shared';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
@@ -48,6 +49,13 @@ function groupCameras(cameras: ModerationCamera[]) {
     title,
     data: cameras.filter(camera => getGroupTitle(camera) === title),
   })).filter(group => group.data.length > 0);
+}
+
+/** The server truncates each group, so a full one may have more cameras. */
+function formatGroupSize(cameraCount: number): string {
+  return cameraCount < MAX_MODERATION_SECTION_LENGTH
+    ? String(cameraCount)
+    : `newest ${cameraCount}`;
 }
 
 export function ModerationQueueScreen({
@@ -107,7 +115,7 @@ export function ModerationQueueScreen({
         renderSectionHeader={({ section }) => (
           <Surface color="grouped" style={styles.groupHeader}>
             <AppText role="heading" variant="label">
-              {section.title} ({section.data.length})
+              {section.title} ({formatGroupSize(section.data.length)})
             </AppText>
           </Surface>
         )}
