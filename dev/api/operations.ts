@@ -17,10 +17,6 @@ export interface Operation {
 
 const { cameraResponseSchema, eventResponseSchema, sessionSchema } = contracts;
 
-function createListSchema(key: string, itemSchema: z.ZodType) {
-  return z.object({ [key]: z.array(itemSchema) });
-}
-
 export const OPERATIONS: Record<string, Operation> = {
   'POST /auth/register': {
     summary: 'Sign up',
@@ -52,7 +48,7 @@ export const OPERATIONS: Record<string, Operation> = {
   'GET /account': {
     summary: 'Read the signed-in user',
     role: 'user',
-    responses: { 200: z.object({ user: contracts.userSchema }) },
+    responses: { 200: contracts.userResponseSchema },
   },
   'DELETE /account': {
     summary: 'Delete the account and its votes',
@@ -67,13 +63,13 @@ export const OPERATIONS: Record<string, Operation> = {
   'GET /account/votes': {
     summary: 'List own votes, newest first',
     role: 'user',
-    responses: { 200: createListSchema('votes', contracts.voteSchema) },
+    responses: { 200: contracts.ownVotesResponseSchema },
   },
   'GET /cameras': {
     summary: 'List the visible cameras in tiles',
     query: contracts.tileQuerySchema,
     responses: {
-      200: createListSchema('cameras', contracts.tileCameraSchema),
+      200: contracts.cameraTilesResponseSchema,
       304: null,
     },
   },
@@ -92,7 +88,7 @@ export const OPERATIONS: Record<string, Operation> = {
   },
   'GET /cameras/:id': {
     summary: 'Read a camera and its submitter’s nickname',
-    responses: { 200: z.object({ camera: contracts.cameraDetailSchema }) },
+    responses: { 200: contracts.cameraDetailResponseSchema },
   },
   'PATCH /cameras/:id': {
     summary: 'Edit an own pending camera',
@@ -118,7 +114,7 @@ export const OPERATIONS: Record<string, Operation> = {
     summary: 'List the live events in tiles',
     query: contracts.tileQuerySchema,
     responses: {
-      200: createListSchema('events', contracts.roadEventSchema),
+      200: contracts.eventTilesResponseSchema,
       304: null,
     },
   },
@@ -146,14 +142,14 @@ export const OPERATIONS: Record<string, Operation> = {
     summary: 'Cast or change a vote',
     role: 'user',
     body: contracts.voteRequestSchema,
-    responses: { 200: contracts.voteResponseSchema },
+    responses: { 200: contracts.targetResponseSchema },
     errorCodes: ['own_report', 'not_found'],
   },
   'GET /moderation': {
     summary: 'List disputed, problem and hidden cameras',
     role: 'moderator',
     responses: {
-      200: createListSchema('cameras', contracts.moderationCameraSchema),
+      200: contracts.moderationResponseSchema,
     },
   },
   'POST /moderation/:id/hide': {
@@ -187,11 +183,13 @@ export const OPERATIONS: Record<string, Operation> = {
   },
   'GET /countries': {
     summary: 'List the covered countries',
-    responses: { 200: createListSchema('countries', contracts.countrySchema) },
+    responses: {
+      200: z.object({ countries: z.array(contracts.countrySchema) }),
+    },
   },
   'GET /health': {
     summary: 'Check that the database answers',
-    responses: { 200: z.object({ status: z.literal('ok') }) },
+    responses: { 200: contracts.healthResponseSchema },
   },
 };
 

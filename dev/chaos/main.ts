@@ -1,7 +1,7 @@
 // Runs two production instances under load, injects one fault after another, and
 // checks after each that nothing was lost, duplicated or left stale.
 
-import type { LatLng } from '@highbeam/shared';
+import { formatPosition } from '@highbeam/shared';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -81,8 +81,7 @@ async function startDeployment() {
 
 async function getRoutePath(): Promise<string> {
   const [{ points }] = (await loadRegion(PRACTICE_TOWN_PATH)).drives;
-  const formatPoint = ({ lat, lng }: LatLng) => `${lat},${lng}`;
-  return `/route?from=${formatPoint(points[0])}&to=${formatPoint(points[points.length - 1])}`;
+  return `/route?from=${formatPosition(points[0])}&to=${formatPosition(points[points.length - 1])}`;
 }
 
 function reportResponses(): void {

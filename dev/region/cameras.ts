@@ -7,7 +7,7 @@
 import {
   getBearingDeg,
   matchesDirection,
-  normalizeBearing,
+  roundBearing,
   type CameraType,
 } from '@highbeam/shared';
 import type { Extract, ExtractNode, Tags } from './extract';
@@ -117,7 +117,7 @@ function describeCamera(
     lng: node.lng,
     limitKmh: parseLimitKmh(tags.maxspeed ?? roadMaxspeed),
     directionDeg: directedPosition
-      ? normalizeBearing(Math.round(directedPosition.edge.bearingDeg))
+      ? roundBearing(directedPosition.edge.bearingDeg)
       : null,
     roadName: roadTags?.name ?? roadTags?.ref ?? null,
   };

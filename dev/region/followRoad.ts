@@ -3,8 +3,7 @@
 import {
   getAngleDifferenceDeg,
   movePoint,
-  roundCoordinate,
-  type LatLng,
+  roundPosition,
 } from '@highbeam/shared';
 import { isTunnel } from './featureClasses';
 import type { RoadEdge, RoadNetwork, RoadPosition } from './roadNetwork';
@@ -84,10 +83,6 @@ function listTunnels(edges: RoadEdge[], startOffsetM: number): DriveStretch[] {
   return tunnels;
 }
 
-function roundPoint({ lat, lng }: LatLng): LatLng {
-  return { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
-}
-
 /** The drive obeys one-way roads, and is shorter than `extent` where the road ends. */
 export function followRoad(
   network: RoadNetwork,
@@ -109,7 +104,7 @@ export function followRoad(
     movePoint(last.from, last.bearingDeg, last.lengthM - after.excessM),
   ];
   return {
-    points: points.map(roundPoint),
+    points: points.map(point => roundPosition(point)),
     tunnels: listTunnels(edges, before.excessM),
   };
 }

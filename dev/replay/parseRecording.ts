@@ -5,8 +5,6 @@ import type { Fix } from '../../packages/mobile/src/platform/types';
 import { parseGpx } from './parseGpx';
 import { fixesSchema, parseJson, validateInput } from './validation';
 
-export { ReplayInputError } from './validation';
-
 const recordingSchema = z.object({ fixes: fixesSchema });
 
 /** Accepts GPX, a JSON object with `fixes`, or a JSON array of fixes. */

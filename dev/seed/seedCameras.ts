@@ -1,8 +1,7 @@
 // Reports the seed's cameras. One that was seeded before stays as users left it.
 
 import {
-  matchesDirection,
-  type Camera,
+  coversDirection,
   type CreateCameraRequest,
   type ErrorCode,
   type ProblemRequest,
@@ -32,15 +31,6 @@ const SKIPPED_ERROR_CODES: ErrorCode[] = [
 
 function getSeedId({ type, lat, lng }: CreateCameraRequest): string {
   return createNameBasedUuid(`${type} ${lat} ${lng}`, SEED_UUID_NAMESPACE);
-}
-
-function checksDirection(
-  camera: Camera,
-  directionDeg: number | null = null
-): boolean {
-  return directionDeg === null
-    ? camera.directionDeg === null
-    : matchesDirection(camera.directionDeg, directionDeg);
 }
 
 export async function seedCameras(
@@ -77,7 +67,7 @@ export async function seedCameras(
     if (SKIPPED_ERROR_CODES.includes(error.code)) return;
     const duplicate = error.extras.camera;
     if (!duplicate) throw error;
-    if (!checksDirection(duplicate, request.directionDeg)) {
+    if (!coversDirection(duplicate, request.directionDeg ?? null)) {
       await submitProblem(duplicate.id, { kind: 'both_directions' });
     }
   }

@@ -1,7 +1,7 @@
 // The practice town's reports that OpenStreetMap has no tags for: temporary cameras,
 // cameras in each moderation state, and events. None lies on a simulator drive.
 
-import { getBearingDeg, normalizeBearing } from '@highbeam/shared';
+import { getBearingDeg, roundBearing } from '@highbeam/shared';
 import { CONTRIBUTOR_LOGINS } from '../testLogins';
 import { locateOnRoad } from '../town/plan/mainRoads';
 import { convertToLatLng, type Point } from '../town/plane';
@@ -17,7 +17,7 @@ function locateOneWay(roadName: string, near: Point) {
     .map(convertToLatLng);
   return {
     ...position,
-    directionDeg: normalizeBearing(Math.round(getBearingDeg(position, next))),
+    directionDeg: roundBearing(getBearingDeg(position, next)),
   };
 }
 

@@ -1,6 +1,6 @@
 // Passes the drive player's fixes to the app as far as the permissions allow.
 
-import { roundCoordinate } from '@highbeam/shared';
+import { roundPosition } from '@highbeam/shared';
 import type {
   Fix,
   LocationErrorCode,
@@ -28,8 +28,7 @@ function canReceiveFixes(state: PhoneState): boolean {
 function approximateFix({ t, lat, lng }: Fix): Fix {
   return {
     t,
-    lat: roundCoordinate(lat, 2),
-    lng: roundCoordinate(lng, 2),
+    ...roundPosition({ lat, lng }, 2),
     speedMps: null,
     headingDeg: null,
     accuracyM: APPROXIMATE_ACCURACY_M,

@@ -32,7 +32,7 @@ function describeError(error: Error): object {
   };
 }
 
-export function serializeError(error: unknown): object {
+function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   return {
     type: error.constructor.name,

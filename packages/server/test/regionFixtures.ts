@@ -3,7 +3,12 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { movePoint, type LatLng, type Place } from '@highbeam/shared';
+import {
+  formatPosition,
+  movePoint,
+  type LatLng,
+  type Place,
+} from '@highbeam/shared';
 import request from 'supertest';
 import {
   encodeOsmPbf,
@@ -86,8 +91,6 @@ export async function importPlaces(
     rm(directory, { recursive: true })
   );
 }
-
-const formatPosition = ({ lat, lng }: LatLng) => `${lat},${lng}`;
 
 export async function requestPlaces(
   serverUrl: string,

@@ -13,13 +13,18 @@ export interface Bounds {
   east: number;
 }
 
-export const EARTH_RADIUS_M = 6_371_008.8;
+const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** Maps any angle to the range [0, 360). */
 export function normalizeBearing(degrees: number): number {
   return ((degrees % 360) + 360) % 360;
+}
+
+/** Rounds any angle to a whole number from 0 to 359. */
+export function roundBearing(degrees: number): number {
+  return normalizeBearing(Math.round(degrees));
 }
 
 /** Maps any longitude to the range [-180, 180]. */
@@ -130,4 +135,19 @@ export function splitAtAntimeridian(bounds: Bounds): Bounds[] {
 
 export function roundCoordinate(degrees: number, decimalCount = 6): number {
   return Number(degrees.toFixed(decimalCount));
+}
+
+export function roundPosition(
+  { lat, lng }: LatLng,
+  decimalCount?: number
+): LatLng {
+  return {
+    lat: roundCoordinate(lat, decimalCount),
+    lng: roundCoordinate(lng, decimalCount),
+  };
+}
+
+/** Returns "lat,lng" with at most six decimals, for use in a URL. */
+export function formatPosition({ lat, lng }: LatLng): string {
+  return `${roundCoordinate(lat)},${roundCoordinate(lng)}`;
 }

@@ -43,6 +43,15 @@ export function matchesDirection(
   );
 }
 
+/** Tells whether `target` concerns all traffic of a report with `directionDeg`. */
+export function coversDirection(
+  target: { directionDeg: number | null },
+  directionDeg: number | null
+): boolean {
+  if (directionDeg === null) return target.directionDeg === null;
+  return matchesDirection(target.directionDeg, directionDeg);
+}
+
 /** Returns a camera's limit as it is signed at the camera's position. */
 export function getCameraLimit(
   camera: LatLng & { limitKmh: number | null }

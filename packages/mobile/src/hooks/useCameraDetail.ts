@@ -1,23 +1,12 @@
 // A camera for its detail screen: the cached tile's fields at once, then the server's.
 
-import type { CameraDetail, CameraTarget } from '@highbeam/shared';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { hasErrorCode } from '../services/apiError';
+import { convertCamera } from '../services/targets/conversions';
 import { useContributions, useIsOnline } from './useStores';
 import { useTargetQuery } from './useTargetQuery';
-
-function convertToTarget({
-  lastConfirmedAt,
-  ...fields
-}: CameraDetail): CameraTarget {
-  return {
-    ...fields,
-    kind: 'camera',
-    lastConfirmedAtMs: Date.parse(lastConfirmedAt),
-  };
-}
 
 export function useCameraDetail(cameraId: string) {
   const { services } = useRuntime();
@@ -42,6 +31,6 @@ export function useCameraDetail(cameraId: string) {
 
   const isRemoved = hasErrorCode(error, 'not_found');
   const camera =
-    detail && !cachedCamera?.isQueued ? convertToTarget(detail) : cachedCamera;
+    detail && !cachedCamera?.isQueued ? convertCamera(detail) : cachedCamera;
   return { camera, detail, error, isRemoved, refetch };
 }

@@ -1,6 +1,6 @@
 // Offers what a driver can do instead of reporting a camera that already exists.
 
-import { matchesDirection, type Camera } from '@highbeam/shared';
+import { coversDirection, type Camera } from '@highbeam/shared';
 import { useDialog, type DialogAction } from '../context/DialogContext';
 import { useRuntime } from '../context/RuntimeContext';
 import { VOTE_SENT_MESSAGE } from './useCastVote';
@@ -12,14 +12,6 @@ const BOTH_DIRECTIONS_ACTION: DialogAction = {
   label: 'It checks my direction too',
   variant: 'secondary',
 };
-
-function coversReportedDirection(
-  camera: Camera,
-  reportedDirectionDeg: number | null
-): boolean {
-  if (reportedDirectionDeg === null) return camera.directionDeg === null;
-  return matchesDirection(camera.directionDeg, reportedDirectionDeg);
-}
 
 /** The returned function resolves with whether an offer was accepted and saved. */
 export function useDuplicateOffer() {
@@ -35,7 +27,7 @@ export function useDuplicateOffer() {
       .getState()
       .reports.some(report => report.id === camera.id);
     const actions = isOwn ? [] : [VOTE_ACTION];
-    if (!coversReportedDirection(camera, reportedDirectionDeg))
+    if (!coversDirection(camera, reportedDirectionDeg))
       actions.push(BOTH_DIRECTIONS_ACTION);
 
     const actionId = await showDialog({

@@ -1,10 +1,10 @@
 // Whether the server is reachable. While it is not, background work pauses
 // and /health is probed with back-off.
 
+import { healthResponseSchema } from '@highbeam/shared';
 import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../platform/types';
 import type { ApiClient } from './http/apiClient';
-import { healthResponseSchema } from './http/responses';
 import { getBackoffDelayMs } from './sync/backoff';
 import type { Gate } from './sync/gates';
 import { createTimer } from './sync/timer';

@@ -1,8 +1,10 @@
 // A moderator's queue and actions. Each result shows on the map at once.
 
-import { cameraResponseSchema } from '@highbeam/shared';
+import {
+  cameraResponseSchema,
+  moderationResponseSchema,
+} from '@highbeam/shared';
 import type { ApiClient, ApiRequest } from './http/apiClient';
-import { moderationResponseSchema } from './http/responses';
 import type { ConfirmedChanges } from './targets/confirmedChanges';
 import type { ModerationService } from './types';
 

@@ -5,7 +5,7 @@ import { DELETED_USER_NICKNAME } from '../communityRules';
 import { countCharacters, fitsLength, isPrintable } from './text';
 
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MAX_PASSWORD_LENGTH = 128;
 export const MIN_NICKNAME_LENGTH = 3;
 export const MAX_NICKNAME_LENGTH = 20;
 export const INVITE_CODE_LENGTH = 8;
@@ -63,14 +63,14 @@ const currentPasswordSchema = z
   )
   .refine(isPrintable, 'Your password has a character that can’t be used.');
 
-export const passwordSchema = currentPasswordSchema
+const passwordSchema = currentPasswordSchema
   .refine(
     password => countCharacters(password) >= MIN_PASSWORD_LENGTH,
     `Your password needs at least ${MIN_PASSWORD_LENGTH} characters.`
   )
   .describe(`${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters.`);
 
-export const nicknameSchema = z
+const nicknameSchema = z
   .string('Enter a nickname.')
   .normalize('NFC')
   .overwrite(collapseWhitespace)

@@ -1,7 +1,7 @@
 // Query parameters and responses of GET /search and GET /route.
 
 import { z } from 'zod';
-import { roundCoordinate, type LatLng } from '../geometry';
+import { roundPosition, type LatLng } from '../geometry';
 import { placeSchema } from './resources';
 
 export const MIN_SEARCH_LENGTH = 3;
@@ -14,11 +14,8 @@ const POSITION_PATTERN = new RegExp(
 );
 
 /** Reduces a position to about 1 km, the precision that search ranking needs. */
-export function roundSearchPosition({ lat, lng }: LatLng): LatLng {
-  return {
-    lat: roundCoordinate(lat, SEARCH_POSITION_DECIMAL_COUNT),
-    lng: roundCoordinate(lng, SEARCH_POSITION_DECIMAL_COUNT),
-  };
+export function roundSearchPosition(position: LatLng): LatLng {
+  return roundPosition(position, SEARCH_POSITION_DECIMAL_COUNT);
 }
 
 function createPositionSchema(parameterName: string) {

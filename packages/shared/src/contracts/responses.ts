@@ -1,7 +1,15 @@
-// Response bodies that combine several resources.
+// Response bodies, composed from the resources.
 
 import { z } from 'zod';
-import { cameraSchema, roadEventSchema, userSchema } from './resources';
+import {
+  cameraDetailSchema,
+  cameraSchema,
+  moderationCameraSchema,
+  roadEventSchema,
+  tileCameraSchema,
+  userSchema,
+  voteSchema,
+} from './resources';
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
@@ -13,11 +21,28 @@ export const ownReportsSchema = z.object({
 export const cameraResponseSchema = z.object({ camera: cameraSchema });
 export const eventResponseSchema = z.object({ event: roadEventSchema });
 
-export const voteResponseSchema = z.union([
+export const healthResponseSchema = z.object({ status: z.literal('ok') });
+export const userResponseSchema = z.object({ user: userSchema });
+export const cameraDetailResponseSchema = z.object({
+  camera: cameraDetailSchema,
+});
+export const cameraTilesResponseSchema = z.object({
+  cameras: z.array(tileCameraSchema),
+});
+export const eventTilesResponseSchema = z.object({
+  events: z.array(roadEventSchema),
+});
+export const ownVotesResponseSchema = z.object({ votes: z.array(voteSchema) });
+export const moderationResponseSchema = z.object({
+  cameras: z.array(moderationCameraSchema),
+});
+
+/** The response to a vote, a problem, a report or an edit. */
+export const targetResponseSchema = z.union([
   cameraResponseSchema,
   eventResponseSchema,
 ]);
 
 export type Session = z.infer<typeof sessionSchema>;
 export type OwnReports = z.infer<typeof ownReportsSchema>;
-export type VoteResponse = z.infer<typeof voteResponseSchema>;
+export type TargetResponse = z.infer<typeof targetResponseSchema>;

@@ -1,8 +1,7 @@
 // Reloads the user, their reports and their votes, at launch and after sign-in.
 
-import { ownReportsSchema } from '@highbeam/shared';
+import { ownReportsSchema, ownVotesResponseSchema } from '@highbeam/shared';
 import { isRefusal } from '../apiError';
-import { ownVotesResponseSchema } from '../http/responses';
 import type { ServiceContext } from '../serviceContext';
 import { createWorker } from '../sync/worker';
 import type { SessionService } from '../types';

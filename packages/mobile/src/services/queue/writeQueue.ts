@@ -1,11 +1,10 @@
 // Saves each write, then sends the account's writes one at a time, in order.
 // Every request is idempotent, so a write with an unknown result is sent again.
 
-import type { ReportType } from '@highbeam/shared';
+import { type ReportType, type TargetResponse } from '@highbeam/shared';
 import type { Unsubscribe } from '../../platform/types';
 import { createClientError, isRefusal, type ApiError } from '../apiError';
 import type { AccountStore } from '../contributions/accountStore';
-import type { TargetResponse } from '../http/responses';
 import type { ServiceContext } from '../serviceContext';
 import type { QueuedWrite } from '../storage/schema';
 import { createWorker } from '../sync/worker';
@@ -43,7 +42,7 @@ export function createWriteQueue(
   /** Not persisted: after a restart, any write may already have been sent. */
   const unsentWriteIds = new Set<string>();
   const holdTimersByWriteId = new Map<string, Unsubscribe>();
-  const callersByWriteId = new Map<string, (outcome: WriteOutcome) => void>();
+  const resolversByWriteId = new Map<string, (outcome: WriteOutcome) => void>();
   let pendingSaveCount = 0;
 
   const getQueue = () => account.store.getState().writeQueue;
@@ -60,14 +59,14 @@ export function createWriteQueue(
     runJob: attemptWrite,
     onIdle() {
       if (pendingSaveCount > 0) return;
-      for (const writeId of callersByWriteId.keys())
-        answerCaller(writeId, { status: 'queued' });
+      for (const writeId of resolversByWriteId.keys())
+        resolveOutcome(writeId, { status: 'queued' });
     },
   });
 
-  function answerCaller(writeId: string, outcome: WriteOutcome): void {
-    callersByWriteId.get(writeId)?.(outcome);
-    callersByWriteId.delete(writeId);
+  function resolveOutcome(writeId: string, outcome: WriteOutcome): void {
+    resolversByWriteId.get(writeId)?.(outcome);
+    resolversByWriteId.delete(writeId);
   }
 
   async function completeWrite(
@@ -79,14 +78,14 @@ export function createWriteQueue(
     await account.updateRows(
       getRowsAfterSuccess(account.store.getState(), write, response)
     );
-    answerCaller(write.id, { status: 'sent' });
+    resolveOutcome(write.id, { status: 'sent' });
   }
 
   async function dropWrite(write: QueuedWrite, error: ApiError) {
     const writeQueue = getQueueAfterRefusal(getQueue(), write);
-    if (callersByWriteId.has(write.id)) {
+    if (resolversByWriteId.has(write.id)) {
       await account.updateRows({ writeQueue });
-      return answerCaller(write.id, { status: 'refused', error });
+      return resolveOutcome(write.id, { status: 'refused', error });
     }
     const failedWrite = describeFailure(write, error, {
       targetType: findTargetType(write.targetId),
@@ -154,18 +153,18 @@ export function createWriteQueue(
       );
     }
     const outcome = new Promise<WriteOutcome>(resolve =>
-      callersByWriteId.set(write.id, resolve)
+      resolversByWriteId.set(write.id, resolve)
     );
     if (!(await saveWrite(write))) {
-      answerCaller(write.id, {
+      resolveOutcome(write.id, {
         status: 'refused',
         error: createClientError('storage_full'),
       });
     } else if (holdMs > 0) {
-      answerCaller(write.id, { status: 'queued' });
+      resolveOutcome(write.id, { status: 'queued' });
     } else if (write.action === 'delete' && !isQueued(write.id)) {
       // The delete cancelled a report that was never sent.
-      answerCaller(write.id, { status: 'sent' });
+      resolveOutcome(write.id, { status: 'sent' });
     }
     worker.wake();
     return outcome;

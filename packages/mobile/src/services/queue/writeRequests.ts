@@ -6,11 +6,12 @@ import {
   editCameraRequestSchema,
   editEventRequestSchema,
   problemRequestSchema,
+  targetResponseSchema,
+  type TargetResponse,
 } from '@highbeam/shared';
 import type { z } from 'zod';
 import { ApiError, hasErrorCode } from '../apiError';
 import type { ApiClient, ApiRequest } from '../http/apiClient';
-import { targetResponseSchema, type TargetResponse } from '../http/responses';
 import type { QueuedWrite } from '../storage/schema';
 
 const RESOURCES = {

@@ -1,11 +1,10 @@
 // Computes the account's rows after the server has accepted or refused a write.
 
-import type { ReportType } from '@highbeam/shared';
+import { type ReportType, type TargetResponse } from '@highbeam/shared';
 import { REPORT_TYPE_LABELS } from '../../helpers/format';
 import type { ApiError } from '../apiError';
 import type { AccountRows } from '../contributions/accountStore';
 import { findImpliedVote, isOwnTarget } from '../contributions/ownReports';
-import type { TargetResponse } from '../http/responses';
 import type { QueuedWrite } from '../storage/schema';
 import type { FailedWrite } from '../types';
 

@@ -2,12 +2,11 @@
 
 import {
   encodedRouteSchema,
-  normalizeBearing,
+  roundBearing,
   ROUTE_UNAVAILABLE_MESSAGE,
-  type LatLng,
 } from '@highbeam/shared';
-import polyline from '@mapbox/polyline';
 import { createStore } from 'zustand/vanilla';
+import { decodePolyline, encodePolyline } from '../../helpers/polylines';
 import { listRouteCameras } from '../../helpers/routeCameras';
 import { buildRouteGeometry } from '../../helpers/routeGeometry';
 import { ApiError, createClientError } from '../apiError';
@@ -34,14 +33,10 @@ interface RouteDependencies {
   tileSync: TileSync;
 }
 
-function decodePoints(encodedLine: string): LatLng[] {
-  return polyline.decode(encodedLine).map(([lat, lng]) => ({ lat, lng }));
-}
-
 function restoreRoute(storedRoute: RowValue<'activeRoute'>): Route | null {
   if (!storedRoute) return null;
   const { polyline: encodedLine, tileIds, ...fields } = storedRoute;
-  return { ...fields, points: decodePoints(encodedLine) };
+  return { ...fields, points: decodePolyline(encodedLine) };
 }
 
 /** Every failure has the same text for the driver; its code stays for the caller. */
@@ -65,16 +60,13 @@ export function createRouteService(
       const params = {
         from: formatPosition(origin),
         to: formatPosition(destination),
-        heading:
-          headingDeg === null
-            ? undefined
-            : normalizeBearing(Math.round(headingDeg)),
+        heading: headingDeg === null ? undefined : roundBearing(headingDeg),
       };
       const response = await api
         .requestData({ path: '/route', params, signal }, routeResponseSchema)
         .catch(throwRouteError);
 
-      const points = decodePoints(response.polyline);
+      const points = decodePolyline(response.polyline);
       const geometry = buildRouteGeometry(points);
       const stretches = splitIntoStretches(geometry);
       const tileIds = listRouteTileIds(stretches);
@@ -107,9 +99,7 @@ export function createRouteService(
           splitIntoStretches(buildRouteGeometry(points))
         );
         // The encoded line is about a tenth the size of its points in JSON.
-        const encodedLine = polyline.encode(
-          points.map(({ lat, lng }) => [lat, lng])
-        );
+        const encodedLine = encodePolyline(points);
         void row.writeValue({ ...fields, polyline: encodedLine, tileIds });
         demand.setActiveRouteTiles(tileIds);
       } else {

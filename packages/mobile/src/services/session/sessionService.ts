@@ -1,8 +1,7 @@
 // Sign-up, sign-in, sign-out, password reset and account deletion.
 
-import { sessionSchema } from '@highbeam/shared';
+import { sessionSchema, userResponseSchema } from '@highbeam/shared';
 import { createEmitter } from '../emitter';
-import { userResponseSchema } from '../http/responses';
 import type { ServiceContext } from '../serviceContext';
 import {
   ACCOUNT_CACHE_ROW_NAMES,

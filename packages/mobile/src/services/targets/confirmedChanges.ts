@@ -6,11 +6,11 @@ import {
   type RoadEvent,
   type Target,
   type TargetKind,
+  type TargetResponse,
   type TileKind,
 } from '@highbeam/shared';
 import type { Clock } from '../../platform/types';
 import { createEmitter } from '../emitter';
-import type { TargetResponse } from '../http/responses';
 import type { TileCache } from '../tiles/tileCache';
 import type { TileSync } from '../tiles/tileSync';
 import { convertCamera, convertEvent } from './conversions';

@@ -2,6 +2,7 @@
 // queued and just-confirmed changes laid over them.
 
 import {
+  cameraDetailResponseSchema,
   getDistanceM,
   getTileId,
   splitAtAntimeridian,
@@ -11,7 +12,6 @@ import {
 } from '@highbeam/shared';
 import { createStore } from 'zustand/vanilla';
 import type { AccountStore } from '../contributions/accountStore';
-import { cameraDetailResponseSchema } from '../http/responses';
 import type { ServiceContext } from '../serviceContext';
 import { watchExpiries } from '../sync/expiryWatch';
 import type { TileCache } from '../tiles/tileCache';
@@ -63,13 +63,13 @@ export function createTargetService(
     };
   }
 
-  function bumpRevision(): void {
+  function incrementRevision(): void {
     store.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
   function refreshOverrides(): void {
     overrides = buildOverrides();
-    bumpRevision();
+    incrementRevision();
   }
 
   /** Applies the overrides that satisfy `matchesQuery`, and drops expired events. */
@@ -101,7 +101,7 @@ export function createTargetService(
     context,
     () =>
       [...events.listParsedTargets(), ...overrides.targets].map(getExpiryMs),
-    bumpRevision
+    incrementRevision
   );
 
   return {

@@ -1,11 +1,13 @@
 // The bounded cache of camera and event tiles, with a loader for each kind.
 
-import type { RoadEvent, TileCamera, TileKind } from '@highbeam/shared';
-import { createEmitter } from '../emitter';
 import {
   cameraTilesResponseSchema,
   eventTilesResponseSchema,
-} from '../http/responses';
+  type RoadEvent,
+  type TileCamera,
+  type TileKind,
+} from '@highbeam/shared';
+import { createEmitter } from '../emitter';
 import type { ServiceContext } from '../serviceContext';
 import { convertCamera, convertEvent } from '../targets/conversions';
 import { createEtagCache } from './etagCache';

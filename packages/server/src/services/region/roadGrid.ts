@@ -12,7 +12,7 @@ export interface RoadGrid {
 /** Keeps a neighbouring cell within the routing engine's snap distance. */
 const CELL_SIZE_DEG = 0.015;
 const CELLS_PER_ROW = Math.ceil(360 / CELL_SIZE_DEG);
-const NEIGHBOUR_OFFSETS = [-1, 0, 1].flatMap(row =>
+const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap(row =>
   [-1, 0, 1].map(column => row * CELLS_PER_ROW + column)
 );
 
@@ -29,7 +29,7 @@ export function createRoadGrid(): RoadGrid {
     },
     isNearRoad(position) {
       const cellId = getCellId(position);
-      return NEIGHBOUR_OFFSETS.some(offset => cellIds.has(cellId + offset));
+      return NEIGHBOR_OFFSETS.some(offset => cellIds.has(cellId + offset));
     },
   };
 }

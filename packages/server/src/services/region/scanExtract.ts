@@ -44,11 +44,14 @@ export async function scanExtract(
   /** Returns false, and adds nothing, for the outline of a known locality. */
   function addLocality(locality: Locality, element: OsmElement): boolean {
     const key = locality.name.toLowerCase();
-    const namesakes = localitiesByName.get(key) ?? [];
+    const sameNameLocalities = localitiesByName.get(key) ?? [];
     const isOutline =
       element.type !== 'node' &&
-      namesakes.some(other => getDistanceM(other, locality) < OUTLINE_RADIUS_M);
-    if (!isOutline) localitiesByName.set(key, [...namesakes, locality]);
+      sameNameLocalities.some(
+        other => getDistanceM(other, locality) < OUTLINE_RADIUS_M
+      );
+    if (!isOutline)
+      localitiesByName.set(key, [...sameNameLocalities, locality]);
     return !isOutline;
   }
 

@@ -8,7 +8,6 @@ import {
   type EditCameraRequest,
 } from '@highbeam/shared';
 import { eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../../db/client';
 import { cameras, type CameraRow } from '../../db/schema';
 import { ServiceError } from '../../errors';
@@ -23,10 +22,10 @@ import {
   selectCamerasWithSubmitter,
   updateCamera,
 } from './cameraRows';
+import { buildCommonColumns } from './commonColumns';
 import { requireCoveredCountry } from './coverage';
 import { assertNoDuplicate } from './duplicates';
 import { assertOwner, pickChanges, shouldClearUpVotes } from './edits';
-import { stripLinks } from './links';
 import { serializeCamera, serializeCameraDetail } from './serializers';
 import { hasSubmission, recordSubmission } from './submissions';
 
@@ -56,8 +55,9 @@ export function createCamera(
   userId: string,
   request: CreateCameraRequest
 ): Promise<{ camera: Camera; isNew: boolean }> {
-  const { type, lat, lng, limitKmh, directionDeg, note } = request;
-  const id = request.id ?? randomUUID();
+  const { type, lat, lng, limitKmh } = request;
+  const commonColumns = buildCommonColumns(userId, request);
+  const { id } = commonColumns;
   return runUserWrite(context, userId, async scope => {
     const { transaction, markTileChanged, now } = scope;
     const { isResend } = await recordSubmission(scope, {
@@ -75,16 +75,10 @@ export function createCamera(
     const [camera] = await transaction
       .insert(cameras)
       .values({
-        id,
+        ...commonColumns,
         type,
-        lat,
-        lng,
-        geohash: encodeGeohash(request),
         countryCode,
         limitKmh,
-        directionDeg,
-        note: note && stripLinks(note),
-        createdBy: userId,
         createdAt: now,
         lastConfirmedAt: now,
       })

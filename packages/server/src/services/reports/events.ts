@@ -8,12 +8,12 @@ import {
   type RoadEvent,
 } from '@highbeam/shared';
 import { eq } from 'drizzle-orm';
-import { randomUUID } from 'node:crypto';
 import { events } from '../../db/schema';
 import { ServiceError } from '../../errors';
 import type { ServiceContext } from '../serviceContext';
 import { clearEventUpVotes } from '../votes/totals';
 import { runUserWrite } from '../writeScope';
+import { buildCommonColumns } from './commonColumns';
 import { requireCoveredCountry } from './coverage';
 import { assertOwner, pickChanges, shouldClearUpVotes } from './edits';
 import {
@@ -24,7 +24,6 @@ import {
   lockLiveEvent,
   updateEvent,
 } from './eventRows';
-import { stripLinks } from './links';
 import { serializeEvent } from './serializers';
 import { hasSubmission, recordSubmission } from './submissions';
 
@@ -34,8 +33,9 @@ export function createEvent(
   userId: string,
   request: CreateEventRequest
 ): Promise<{ event: RoadEvent; isNew: boolean }> {
-  const { type, lat, lng, directionDeg, note, ageS = 0 } = request;
-  const id = request.id ?? randomUUID();
+  const { type, ageS = 0 } = request;
+  const commonColumns = buildCommonColumns(userId, request);
+  const { id } = commonColumns;
   return runUserWrite(context, userId, async scope => {
     const { transaction, markTileChanged, now } = scope;
     const { isResend } = await recordSubmission(scope, {
@@ -60,14 +60,8 @@ export function createEvent(
     const [event] = await transaction
       .insert(events)
       .values({
-        id,
+        ...commonColumns,
         type,
-        lat,
-        lng,
-        geohash: encodeGeohash(request),
-        directionDeg,
-        note: note && stripLinks(note),
-        createdBy: userId,
         createdAt: new Date(seenAtMs),
         expiresAt: new Date(expiresAtMs),
       })

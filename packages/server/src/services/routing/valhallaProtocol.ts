@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { RouteRequest } from './types';
 
 /** A point farther than this from every road has no route. */
-export const MAX_SNAP_DISTANCE_M = 5000;
+const MAX_SNAP_DISTANCE_M = 5000;
 
 // A fix can lie nearer to the opposite carriageway than to the car's own, so
 // every road within this radius is a candidate for the heading filter.

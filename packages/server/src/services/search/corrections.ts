@@ -29,7 +29,7 @@ const MAX_CORRECTIONS_PER_WORD = 40;
 const MAX_RESPACINGS = 4;
 
 /** Lists the strings at a Damerau-Levenshtein distance of 1 from `word`. */
-export function listSingleEdits(word: string): string[] {
+function listSingleEdits(word: string): string[] {
   const edits = new Set<string>();
   for (let index = 0; index <= word.length; index += 1) {
     const head = word.slice(0, index);

@@ -41,7 +41,7 @@ const MIN_INDEXED_WORD_LENGTH = 3;
 /** Reading one table row costs about as much as this many index entries. */
 const ROW_COST_IN_INDEX_ENTRIES = 20;
 /** A penalised reading whose every word is commoner than this is not widened. */
-const MAX_ROWS_FOR_LOOSE_READING = 20_000;
+const MAX_PENALIZED_SCAN_ROW_COUNT = 20_000;
 
 const joinAll = (queries: string[]) => `(${queries.join(' & ')})`;
 const joinAny = (queries: string[]) => `(${queries.join(' | ')})`;
@@ -165,7 +165,10 @@ export function planIndexScans(
     wholeNameQuery,
     ...localQueries,
   ]);
-  if (interpretation.penalty > 0 && maxRowCount > MAX_ROWS_FOR_LOOSE_READING) {
+  if (
+    interpretation.penalty > 0 &&
+    maxRowCount > MAX_PENALIZED_SCAN_ROW_COUNT
+  ) {
     return initialScans;
   }
   return [

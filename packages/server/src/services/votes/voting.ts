@@ -1,6 +1,6 @@
 // Casts and changes votes. Repeating a vote changes nothing.
 
-import type { VoteRequest, VoteResponse, VoteValue } from '@highbeam/shared';
+import type { VoteRequest, TargetResponse, VoteValue } from '@highbeam/shared';
 import { ne } from 'drizzle-orm';
 import { votes, type CameraRow, type EventRow } from '../../db/schema';
 import { ServiceError } from '../../errors';
@@ -65,7 +65,7 @@ export function castVote(
   context: ServiceContext,
   userId: string,
   { targetId, targetKind, value }: VoteRequest
-): Promise<VoteResponse> {
+): Promise<TargetResponse> {
   const vote = { userId, value };
   return runUserWrite(context, userId, async scope => {
     if (targetKind === 'event') {

@@ -1,5 +1,4 @@
 import { getGeohashBounds, getTileId, movePoint } from '@highbeam/shared';
-import polyline from '@mapbox/polyline';
 import { buildRoute, TEST_POSITION } from '../../../../test/fixtures';
 import {
   buildErrorResponse,
@@ -12,11 +11,12 @@ import {
   startAtTestPosition,
   startServices,
 } from '../../../../test/testServices';
+import { encodePolyline } from '../../../helpers/polylines';
 
 const moveNorth = distanceM => movePoint(TEST_POSITION, 0, distanceM);
 
 function planAlong({ platform, routes }, points, signal) {
-  const encodedLine = polyline.encode(points.map(({ lat, lng }) => [lat, lng]));
+  const encodedLine = encodePolyline(points);
   platform.server.stubRoute('GET /route', {
     status: 200,
     body: { polyline: encodedLine, distanceM: 1, durationS: 1 },
