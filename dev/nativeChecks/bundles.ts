@@ -23,7 +23,7 @@ interface BundleOptions {
   outputDirectory: string;
 }
 
-export function compileBytecode(bundlePath: string): void {
+function compileBytecode(bundlePath: string): void {
   const args = [
     '-O',
     '-w',

@@ -1,8 +1,8 @@
 // Hands a destination to another navigation app.
 
+import { formatPosition } from '@highbeam/shared';
 import { createClientError } from './apiError';
 import type { Device, Platform } from '../platform/types';
-import { formatPosition } from './formatPosition';
 import type { ExternalNavigator, HandoffService } from './types';
 
 interface NavigatorApp extends ExternalNavigator {

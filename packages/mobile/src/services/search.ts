@@ -1,8 +1,11 @@
 // Place search, and the places that the user chose most recently.
 
-import { roundSearchPosition, searchResponseSchema } from '@highbeam/shared';
+import {
+  formatPosition,
+  roundSearchPosition,
+  searchResponseSchema,
+} from '@highbeam/shared';
 import { createStore } from 'zustand/vanilla';
-import { formatPosition } from './formatPosition';
 import type { ServiceContext } from './serviceContext';
 import type { SearchService } from './types';
 

@@ -6,6 +6,7 @@ import notifee, {
   type IOSNotificationCategory,
   type NotificationIOS,
 } from '@notifee/react-native';
+import { createSerialRunner } from '../../helpers/serialRunner';
 import type {
   LocalNotification,
   NotificationAction,
@@ -14,7 +15,6 @@ import type {
   OperatingSystem,
 } from '../types';
 import { prepareAndroidOptions } from './notificationChannels';
-import { createSerialQueue } from './serialQueue';
 
 export function createNotifications(os: OperatingSystem): Notifications {
   const listeners = new Set<(action: NotificationAction) => void>();
@@ -60,13 +60,13 @@ export function createNotifications(os: OperatingSystem): Notifications {
   notifee.onBackgroundEvent(handleEvent);
 
   // Displaying takes several native calls, which a cancellation must not overtake.
-  const enqueue = createSerialQueue();
+  const runSerially = createSerialRunner();
 
   return {
     showNotification: notification =>
-      enqueue(() => displayNotification(notification)),
+      runSerially(() => displayNotification(notification)),
     cancelNotification: id =>
-      enqueue(() => notifee.cancelDisplayedNotification(id)),
+      runSerially(() => notifee.cancelDisplayedNotification(id)),
     onAction(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

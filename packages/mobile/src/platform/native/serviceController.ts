@@ -1,12 +1,12 @@
 // Orders and throttles the calls to Android's foreground service.
 
+import { createSerialRunner } from '../../helpers/serialRunner';
 import type {
   BackgroundTask,
   Clock,
   OngoingStatus,
   Unsubscribe,
 } from '../types';
-import { createSerialQueue } from './serialQueue';
 
 const REFRESH_INTERVAL_MS = 2000;
 
@@ -21,7 +21,7 @@ export function createServiceController(
   service: ForegroundService,
   clock: Clock
 ): BackgroundTask {
-  const enqueue = createSerialQueue();
+  const runSerially = createSerialRunner();
   let displayedStatus: OngoingStatus;
   let latestStatus: OngoingStatus;
   let cancelRefresh: Unsubscribe | null = null;
@@ -34,7 +34,7 @@ export function createServiceController(
     )
       return;
     displayedStatus = status;
-    enqueue(() => service.displayStatus(status)).catch(error =>
+    runSerially(() => service.displayStatus(status)).catch(error =>
       console.warn('Failed to update the ongoing notification', error)
     );
   }
@@ -43,7 +43,7 @@ export function createServiceController(
     if (!cancelRefresh) return;
     cancelRefresh();
     cancelRefresh = null;
-    await enqueue(() => service.stopService());
+    await runSerially(() => service.stopService());
   }
 
   return {
@@ -53,7 +53,7 @@ export function createServiceController(
       displayedStatus = status;
       cancelRefresh = clock.setInterval(refreshStatus, REFRESH_INTERVAL_MS);
       try {
-        await enqueue(() => service.startService(status));
+        await runSerially(() => service.startService(status));
       } catch (error) {
         await stopTask();
         throw error;

@@ -2,6 +2,7 @@
 
 import {
   encodedRouteSchema,
+  formatPosition,
   roundBearing,
   ROUTE_UNAVAILABLE_MESSAGE,
 } from '@highbeam/shared';
@@ -10,7 +11,6 @@ import { decodePolyline, encodePolyline } from '../../helpers/polylines';
 import { listRouteCameras } from '../../helpers/routeCameras';
 import { buildRouteGeometry } from '../../helpers/routeGeometry';
 import { ApiError, createClientError } from '../apiError';
-import { formatPosition } from '../formatPosition';
 import type { ServiceContext } from '../serviceContext';
 import type { RowValue } from '../storage/schema';
 import type { TileTargetService } from '../targets/targetService';

@@ -1,8 +1,8 @@
 // Typed rows over the phone's key-value storage. Reads come from memory, and
 // writes reach the disk one at a time, in order, and only when the text changed.
 
+import { createSerialRunner } from '../../helpers/serialRunner';
 import type { KeyValueStorage } from '../../platform/types';
-import { createSerialRunner } from '../sync/serialRunner';
 import { decodeRow, encodeRow, MIGRATIONS } from './migrations';
 import { ROW_SCHEMAS, type RowName, type RowValue } from './schema';
 

@@ -3,10 +3,10 @@
 
 import { getTileId, MAX_TILES_PER_REQUEST } from '@highbeam/shared';
 import type { z } from 'zod';
+import { createSerialRunner } from '../../helpers/serialRunner';
 import type { Clock } from '../../platform/types';
 import { hasErrorCode } from '../apiError';
 import type { ApiClient } from '../http/apiClient';
-import { createSerialRunner } from '../sync/serialRunner';
 import type { EtagCache } from './etagCache';
 import type { TileLayer, TileRecord } from './tileLayer';
 

@@ -13,7 +13,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { MapViewport, MapViewProps } from '../../mapTypes';
 import { createCameraController } from './cameraController';
 import { ImageMarker } from './ImageMarker';
-import { toInitialCamera, toLatLng } from './mapConversions';
+import { convertToInitialCamera, convertToLatLng } from './mapConversions';
 import { MAP_STYLES } from './mapStyles';
 import { RouteLine } from './RouteLine';
 
@@ -34,7 +34,7 @@ export function GoogleMap({
   const mapRef = useRef<MapView>(null);
   const [loadCount, setLoadCount] = useState(0);
   const [hasSize, setHasSize] = useState(false);
-  const [mountCamera] = useState(() => toInitialCamera(initialCamera));
+  const [mountCamera] = useState(() => convertToInitialCamera(initialCamera));
 
   const handleViewportChange = useLatestCallback((viewport: MapViewport) =>
     onViewportChange?.(viewport)
@@ -91,7 +91,7 @@ export function GoogleMap({
       }}
       onRegionChangeComplete={controller.handleCameraIdle}
       onLongPress={event =>
-        onLongPress?.(toLatLng(event.nativeEvent.coordinate))
+        onLongPress?.(convertToLatLng(event.nativeEvent.coordinate))
       }
     >
       {routeLine && <RouteLine {...routeLine} />}

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { Marker } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../assets/markers';
 import type { MapMarker } from '../../mapTypes';
-import { toCoordinate } from './mapConversions';
+import { convertToCoordinate } from './mapConversions';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -33,7 +33,7 @@ export const ImageMarker = memo(function ImageMarker({
       ref={markerRef}
       {...bitmapProps}
       identifier={marker.id}
-      coordinate={toCoordinate(marker)}
+      coordinate={convertToCoordinate(marker)}
       anchor={CENTER_ANCHOR}
       flat={marker.rotationDeg !== undefined}
       rotation={marker.rotationDeg ?? 0}

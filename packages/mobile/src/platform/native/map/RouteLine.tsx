@@ -3,7 +3,7 @@
 import { memo } from 'react';
 import { Polyline } from 'react-native-maps';
 import type { MapViewProps } from '../../mapTypes';
-import { toCoordinate } from './mapConversions';
+import { convertToCoordinate } from './mapConversions';
 
 const STROKE_WIDTH_PT = 6;
 
@@ -13,7 +13,7 @@ export const RouteLine = memo(function RouteLine({
 }: NonNullable<MapViewProps['routeLine']>) {
   return (
     <Polyline
-      coordinates={points.map(toCoordinate)}
+      coordinates={points.map(convertToCoordinate)}
       strokeColor={color}
       strokeWidth={STROKE_WIDTH_PT}
     />

@@ -2,7 +2,11 @@
 
 import type MapView from 'react-native-maps';
 import type { MapHandle, MapViewport } from '../../mapTypes';
-import { toCameraUpdate, toCoordinate, toViewport } from './mapConversions';
+import {
+  convertToCameraUpdate,
+  convertToCoordinate,
+  convertToViewport,
+} from './mapConversions';
 
 type NativeMap = Pick<
   MapView,
@@ -44,7 +48,7 @@ export function createCameraController(
   function reportViewport(map: NativeMap): void {
     Promise.all([map.getCamera(), map.getMapBoundaries()]).then(
       ([camera, boundaries]) =>
-        onViewportChange(toViewport(camera, boundaries)),
+        onViewportChange(convertToViewport(camera, boundaries)),
       // Both calls reject once the native view is unmounted.
       () => {}
     );
@@ -67,20 +71,22 @@ export function createCameraController(
       runCommand(map => {
         // `animateCamera` replaces a duration of 0 with 500 ms.
         if (durationMs === 0) {
-          map.setCamera(toCameraUpdate(camera));
+          map.setCamera(convertToCameraUpdate(camera));
           return;
         }
         // While following the car, animations overlap and the map is never idle.
         if (isAnimating) reportViewport(map);
         isAnimating = true;
-        map.animateCamera(toCameraUpdate(camera), { duration: durationMs });
+        map.animateCamera(convertToCameraUpdate(camera), {
+          duration: durationMs,
+        });
       });
     },
     fitPoints(points, marginPt) {
       // The Android SDK throws on empty bounds.
       if (points.length === 0) return;
       runCommand(map =>
-        map.fitToCoordinates(points.map(toCoordinate), {
+        map.fitToCoordinates(points.map(convertToCoordinate), {
           edgePadding: {
             top: marginPt,
             right: marginPt,

@@ -8,37 +8,46 @@ import type {
 } from 'react-native-maps';
 import type { MapCamera, MapViewport } from '../../mapTypes';
 
-export function toCoordinate({ lat, lng }: LatLng): Coordinate {
+export function convertToCoordinate({ lat, lng }: LatLng): Coordinate {
   return { latitude: lat, longitude: lng };
 }
 
-export function toLatLng({ latitude, longitude }: Coordinate): LatLng {
+export function convertToLatLng({ latitude, longitude }: Coordinate): LatLng {
   return { lat: latitude, lng: longitude };
 }
 
 /** The native map keeps its current value for each undefined field. */
-export function toCameraUpdate({
+export function convertToCameraUpdate({
   center,
   zoom,
   headingDeg,
 }: Partial<MapCamera>): Partial<Camera> {
-  return { center: center && toCoordinate(center), zoom, heading: headingDeg };
+  return {
+    center: center && convertToCoordinate(center),
+    zoom,
+    heading: headingDeg,
+  };
 }
 
-export function toInitialCamera({
+export function convertToInitialCamera({
   center,
   zoom,
   headingDeg,
 }: MapCamera): Camera {
-  return { center: toCoordinate(center), zoom, heading: headingDeg, pitch: 0 };
+  return {
+    center: convertToCoordinate(center),
+    zoom,
+    heading: headingDeg,
+    pitch: 0,
+  };
 }
 
-export function toViewport(
+export function convertToViewport(
   camera: Camera,
   { northEast, southWest }: BoundingBox
 ): MapViewport {
   return {
-    center: toLatLng(camera.center),
+    center: convertToLatLng(camera.center),
     // `zoom` is optional in the library's type because Apple Maps has none.
     zoom: camera.zoom ?? 0,
     headingDeg: camera.heading,

@@ -1,4 +1,6 @@
-/** Returns a function that starts each task after the previous one has settled. */
+// Runs asynchronous tasks one at a time, in call order.
+
+/** A rejection goes to the task's caller and does not block later tasks. */
 export function createSerialRunner() {
   let lastTask: Promise<unknown> = Promise.resolve();
   return <Result>(task: () => Promise<Result>): Promise<Result> => {
