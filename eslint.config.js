@@ -88,6 +88,19 @@ export default defineConfig(
     files: ['packages/mobile/*.config.js', '**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['packages/{mobile,shared}/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'toSorted',
+          message: 'Hermes lacks toSorted; sort a copy.',
+        },
+      ],
+    },
+  },
   restrictImports('packages/**', []),
   restrictImports('packages/shared/src/**', [NO_RUNTIME_DEPENDENCIES]),
   SERVER_LAYERS.flat().map(directory =>

@@ -10,7 +10,11 @@ import {
   useIsCountryMuted,
   useSetting,
 } from '../../hooks/useStores';
-import { fixedColors, spacing } from '../../theme/theme';
+import {
+  fixedColors,
+  MAX_DRIVING_FONT_SCALE,
+  spacing,
+} from '../../theme/theme';
 import { AppText } from '../common/AppText';
 import { ActiveLimitSign } from './ActiveLimitSign';
 import { SpeedReadout } from './SpeedReadout';
@@ -81,6 +85,7 @@ export function HeadUpDisplay({
           variant="secondary"
           color="white"
           align="center"
+          maxFontSizeMultiplier={MAX_DRIVING_FONT_SCALE}
           style={styles.hint}
         >
           Lay the phone under the windscreen. Tap to leave.

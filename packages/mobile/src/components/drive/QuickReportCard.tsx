@@ -1,9 +1,8 @@
 // The second tap of a two-tap report: the type. The report can be undone briefly.
 
-import type { ReportType } from '@highbeam/shared';
+import { roundBearing, type ReportType } from '@highbeam/shared';
 import { useRuntime } from '../../context/RuntimeContext';
 import type { UserPosition } from '../../drive/types';
-import { roundDirection } from '../../helpers/direction';
 import { REPORT_TYPE_LABELS } from '../../helpers/format';
 import { TypeGrid } from '../report/TypeGrid';
 import { PromptCard } from './PromptCard';
@@ -30,8 +29,7 @@ export function QuickReportCard({ sighting, onClose }: QuickReportCardProps) {
   async function submitReport(type: ReportType) {
     const { lat, lng, headingDeg } = sighting.position;
     const id = platform.device.createUuid();
-    const directionDeg =
-      headingDeg === null ? null : roundDirection(headingDeg);
+    const directionDeg = headingDeg === null ? null : roundBearing(headingDeg);
     onClose();
     const outcome = await contributions.submitReport(
       {

@@ -34,8 +34,15 @@ interface StatusStyle extends ColorPair {
   word: string;
 }
 
-const STATUS_STYLES: Record<DriveStatus | 'unchecked', StatusStyle> = {
+type CardStatus = DriveStatus | 'unchecked' | 'noHeading';
+
+const STATUS_STYLES: Record<CardStatus, StatusStyle> = {
   green: { ...TONE_COLORS.green, icon: CircleCheckIcon, word: 'Clear' },
+  noHeading: {
+    ...TONE_COLORS.green,
+    icon: CircleCheckIcon,
+    word: 'Standing by',
+  },
   amber: {
     background: 'amber',
     foreground: 'ink',
@@ -60,6 +67,18 @@ const STATUS_STYLES: Record<DriveStatus | 'unchecked', StatusStyle> = {
   },
 };
 
+/** A road is presented as clear only when its cameras have been checked. */
+function getCardStatus(
+  readout: DriveReadout,
+  areCamerasChecked: boolean
+): CardStatus {
+  if (readout.status !== 'green') return readout.status;
+  if (!areCamerasChecked) return 'unchecked';
+  return !readout.hasHeading && readout.nearbyCameraCount > 0
+    ? 'noHeading'
+    : 'green';
+}
+
 export function StatusCard() {
   const readout = useDriveState(state => state.readout);
   const isActive = useDriveState(state => state.isActive);
@@ -68,10 +87,8 @@ export function StatusCard() {
   const distanceUnit = useDistanceUnit();
   const { alertDistanceM, isEstimated, status, targetAhead } = readout;
 
-  // A road whose cameras are unloaded or muted is never presented as clear.
-  const isUnchecked = status === 'green' && (isMuted || !isAreaLoaded);
   const { background, foreground, icon, word } =
-    STATUS_STYLES[isUnchecked ? 'unchecked' : status];
+    STATUS_STYLES[getCardStatus(readout, isAreaLoaded && !isMuted)];
   const distantLimit = targetAhead?.isInRange === false && targetAhead.limit;
   const statusLine = [
     word,

@@ -46,7 +46,7 @@ export function MapScreen() {
 
   const overlayTop = insets.top + spacing.sm;
   const paddingTop = isDriving
-    ? (windowHeight - panelHeight) * LOOK_AHEAD_SHARE
+    ? Math.max(0, windowHeight - panelHeight) * LOOK_AHEAD_SHARE
     : overlayTop + sizes.control;
   const padding = useMemo(
     () => ({ top: paddingTop, right: 0, bottom: panelHeight, left: 0 }),
