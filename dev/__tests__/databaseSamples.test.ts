@@ -39,7 +39,7 @@ describe.each(versions)('the database of release %s', version => {
     storedTables = await readTables(database.url);
     server = await startTestServer({ databaseUrl: database.url });
     migratedTables = await readTables(database.url);
-    server.clock.advance(Date.parse(expected.recordedAt) - Date.now());
+    server.clock.advanceTime(Date.parse(expected.recordedAt) - Date.now());
   });
 
   afterAll(async () => {

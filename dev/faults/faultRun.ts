@@ -115,7 +115,7 @@ export async function runWithFaults(
   async function advanceOneStep(): Promise<void> {
     await backend.waitUntilIdle();
     await app.platform.clock.advanceTime(STEP_MS);
-    server.clock.advance(STEP_MS);
+    server.clock.advanceTime(STEP_MS);
     await backend.waitUntilIdle();
   }
 

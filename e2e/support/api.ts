@@ -12,6 +12,7 @@ import {
   type TileCamera,
   type VoteValue,
 } from '@highbeam/shared';
+import { sendRequest as sendApiRequest } from '../../dev/api/sendRequest';
 import {
   INSERTED_USER_PASSWORD,
   insertUsers,
@@ -33,25 +34,21 @@ type ReportOptions<Request> = Partial<Request> & { user?: TestUser };
 export type Api = ReturnType<typeof createApi>;
 
 export function createApi({ url, context }: PrimaryServer) {
-  /** `route` is a method and a path, such as "GET /health". Throws unless the status is 2xx. */
+  /** `requestLine` is a method and a path, such as "GET /health". Throws unless the status is 2xx. */
   async function sendRequest(
-    route: string,
+    requestLine: string,
     { user, body }: { user?: TestUser; body?: object } = {}
   ) {
-    const [method, path] = route.split(' ');
-    const response = await fetch(url + path, {
-      method,
-      headers: {
-        'Content-Type': 'application/json',
-        ...(user && { Authorization: `Bearer ${user.token}` }),
-      },
-      body: JSON.stringify(body),
+    const response = await sendApiRequest(url, requestLine, {
+      token: user?.token,
+      body,
     });
-    const text = await response.text();
-    if (!response.ok) {
-      throw new Error(`${route} returned ${response.status}: ${text}`);
+    if (response.status >= 300) {
+      throw new Error(
+        `${requestLine} returned ${response.status}: ${JSON.stringify(response.body)}`
+      );
     }
-    return text ? JSON.parse(text) : null;
+    return response.body;
   }
 
   async function createUser(): Promise<TestUser> {

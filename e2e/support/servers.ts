@@ -85,7 +85,7 @@ export async function startPrimaryServer(
     ...(await servePreview(apiServer, town, inbox)),
     context: apiServer.context,
     inbox,
-    advanceClock: apiServer.clock.advance,
+    advanceClock: apiServer.clock.advanceTime,
   };
 }
 

@@ -1,4 +1,6 @@
 // The server's route from START to one place, for putting cameras along it.
+// The app's route geometry is not imported: Playwright loads it as CommonJS, with
+// no named exports.
 
 import { getBearingDeg, getDistanceM, movePoint } from '@highbeam/shared';
 import polyline from '@mapbox/polyline';

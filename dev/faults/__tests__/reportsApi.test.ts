@@ -55,7 +55,7 @@ async function submitAfterDelay(overrides, delayMs) {
   phone.platform.network.setConnected(false);
   await submitReport(phone, overrides);
   await phone.platform.clock.advanceTime(delayMs);
-  server.clock.advance(delayMs);
+  server.clock.advanceTime(delayMs);
   phone.platform.network.setConnected(true);
   return loadArea(phone);
 }

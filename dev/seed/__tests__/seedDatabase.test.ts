@@ -93,7 +93,7 @@ describe('seeding the town again', () => {
   test('renews only the events that have expired', async () => {
     const selectLiveEvents = () =>
       selectRows(events).where(gt(events.expiresAt, server.clock.now()));
-    server.clock.advance(3 * HOUR_MS);
+    server.clock.advanceTime(3 * HOUR_MS);
     expect(await selectLiveEvents()).toHaveLength(2);
     await seedTown();
     expect(await selectLiveEvents()).toHaveLength(EVENT_TYPES.length);

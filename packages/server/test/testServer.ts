@@ -15,7 +15,7 @@ export interface TestServerOptions {
 }
 
 export interface TestClock extends Clock {
-  advance(durationMs: number): void;
+  advanceTime(durationMs: number): void;
 }
 
 export interface TestServer extends RunningServer {
@@ -28,7 +28,7 @@ function createTestClock(): TestClock {
   let offsetMs = 0;
   return {
     now: () => new Date(Date.now() + offsetMs),
-    advance(durationMs) {
+    advanceTime(durationMs) {
       offsetMs += durationMs;
     },
   };

@@ -1,6 +1,6 @@
 // The readout as text, shared by the panel, the widgets and the notifications.
 
-import { REPORT_TYPE_LABELS } from '../helpers/format';
+import { formatCount, REPORT_TYPE_LABELS } from '../helpers/format';
 import type { DriveReadout } from './types';
 
 /** `isMuted` tells whether camera alerts are muted in the current country. */
@@ -19,7 +19,5 @@ export function getReadoutHeadline(
   const { nearbyCameraCount, hasHeading } = readout;
   if (nearbyCameraCount === 0) return 'No cameras nearby';
   if (hasHeading) return 'No cameras ahead';
-  return nearbyCameraCount === 1
-    ? '1 camera nearby'
-    : `${nearbyCameraCount} cameras nearby`;
+  return `${formatCount(nearbyCameraCount, 'camera')} nearby`;
 }

@@ -1,7 +1,6 @@
 // Interface icons. Importing them one by one keeps the rest out of the bundle.
 
 export type { LucideIcon as IconComponent } from 'lucide-react-native';
-export { default as ArrowUpIcon } from 'lucide-react-native/icons/arrow-up';
 export { default as BatteryMediumIcon } from 'lucide-react-native/icons/battery-medium';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
 export { default as BluetoothIcon } from 'lucide-react-native/icons/bluetooth';
@@ -22,7 +21,6 @@ export { default as FlipVerticalIcon } from 'lucide-react-native/icons/flip-vert
 export { default as GiftIcon } from 'lucide-react-native/icons/gift';
 export { default as GlobeIcon } from 'lucide-react-native/icons/globe';
 export { default as InfoIcon } from 'lucide-react-native/icons/info';
-export { default as LayersIcon } from 'lucide-react-native/icons/layers';
 export { default as ListIcon } from 'lucide-react-native/icons/list';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LocateFixedIcon } from 'lucide-react-native/icons/locate-fixed';

@@ -19,7 +19,7 @@ import { AppText } from '../common/AppText';
 import { ActiveLimitSign } from './ActiveLimitSign';
 import { SpeedReadout } from './SpeedReadout';
 
-const STATUS_COLORS = {
+const TEXT_COLORS_BY_STATUS = {
   green: 'headUp',
   amber: 'amber',
   red: 'headUpAlert',
@@ -43,7 +43,7 @@ export function HeadUpDisplay({
   const distanceUnit = useDistanceUnit();
   const isActive = useDriveState(state => state.isActive);
   const units = useSetting('units');
-  const color = STATUS_COLORS[readout.status];
+  const color = TEXT_COLORS_BY_STATUS[readout.status];
   const { section, targetAhead } = readout;
   const headline =
     section && !targetAhead?.isInRange

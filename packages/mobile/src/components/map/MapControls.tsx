@@ -20,13 +20,13 @@ interface MapControlsProps {
   isFollowing: boolean;
   /** Where a report starts when the user's position is unknown. */
   getMapCenter: () => LatLng;
-  onRecentre: () => void;
+  onRecenter: () => void;
 }
 
 export function MapControls({
   isFollowing,
   getMapCenter,
-  onRecentre,
+  onRecenter,
 }: MapControlsProps) {
   const { drive, platform, services } = useRuntime();
   const user = useUser();
@@ -73,7 +73,7 @@ export function MapControls({
             icon={LocateFixedIcon}
             iconColor="accent"
             label="Recentre"
-            onPress={onRecentre}
+            onPress={onRecenter}
           />
         )}
         <RoundButton

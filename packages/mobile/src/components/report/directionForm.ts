@@ -1,8 +1,7 @@
 // A direction as form fields: a preset or typed degrees, to and from the stored value.
 
-import { directionSchema } from '@highbeam/shared';
+import { directionSchema, roundBearing } from '@highbeam/shared';
 import { z } from 'zod';
-import { roundDirection } from '../../helpers/direction';
 
 const DIRECTION_MODES = ['myWay', 'opposite', 'both', 'exact'] as const;
 export type DirectionMode = (typeof DIRECTION_MODES)[number];
@@ -37,5 +36,5 @@ export function createPresetFields(
   headingDeg: number
 ): DirectionFields {
   const directionDeg = mode === 'myWay' ? headingDeg : headingDeg + 180;
-  return { mode, degreesText: String(roundDirection(directionDeg)) };
+  return { mode, degreesText: String(roundBearing(directionDeg)) };
 }

@@ -1,12 +1,12 @@
 // Runs the drive loop on the real services and the test platform, with no screen.
 
 import type { Camera, LatLng } from '@highbeam/shared';
-import polyline from '@mapbox/polyline';
 import { flushPromises } from '../../../test/testClock';
 import {
   createTestPlatform,
   type TestPlatformOptions,
 } from '../../../test/testPlatform';
+import { encodePolyline } from '../../helpers/polylines';
 import { buildRouteGeometry } from '../../helpers/routeGeometry';
 import type { Fix } from '../../platform/types';
 import { driveNorth } from '../engine/__tests__/scenario';
@@ -16,7 +16,7 @@ export const CAMERA_SPEECH = 'Speed camera in 400 metres, limit 50';
 
 export function buildRouteResponse(line: LatLng[]) {
   const distanceM = buildRouteGeometry(line).lengthM;
-  const encodedLine = polyline.encode(line.map(({ lat, lng }) => [lat, lng]));
+  const encodedLine = encodePolyline(line);
   return {
     status: 200,
     body: { polyline: encodedLine, distanceM, durationS: distanceM / 10 },

@@ -79,7 +79,7 @@ export function MapScreen() {
         <MapControls
           isFollowing={isFollowing}
           getMapCenter={() => centerRef.current}
-          onRecentre={() => setIsFollowing(true)}
+          onRecenter={() => setIsFollowing(true)}
         />
       </View>
       <DetectorPanel height={panelHeight} onHeightChange={setPanelHeight} />

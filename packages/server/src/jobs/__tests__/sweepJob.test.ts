@@ -36,7 +36,7 @@ test('announces the tile of an expired event', async () => {
   const changes = [];
   api.context.tiles.changes.on('change', change => changes.push(change));
 
-  api.clock.advance(2 * HOUR_MS);
+  api.clock.advanceTime(2 * HOUR_MS);
 
   await expect
     .poll(() => changes, POLL_OPTIONS)
@@ -46,7 +46,7 @@ test('announces the tile of an expired event', async () => {
 test('two jobs together purge old events with their votes', async () => {
   const { owner, event } = await api.createEvent();
   const [voter] = await api.addVotes(event, [1]);
-  api.clock.advance(2 * DAY_MS);
+  api.clock.advanceTime(2 * DAY_MS);
 
   startFrequentSweep();
   startFrequentSweep();
@@ -58,7 +58,7 @@ test('two jobs together purge old events with their votes', async () => {
 
 test('keeps an event for a day after it has ended', async () => {
   const { owner, event } = await api.createEvent();
-  api.clock.advance(DAY_MS + HOUR_MS);
+  api.clock.advanceTime(DAY_MS + HOUR_MS);
 
   await purgeEndedEvents(api.database, api.clock.now());
 
@@ -68,7 +68,7 @@ test('keeps an event for a day after it has ended', async () => {
 test('skips an event that another transaction has locked', async () => {
   const { owner, event } = await api.createEvent();
   await api.postEvent(owner);
-  api.clock.advance(2 * DAY_MS);
+  api.clock.advanceTime(2 * DAY_MS);
 
   await api.database.transaction(async transaction => {
     await lockEvents(transaction, [event.id]);

@@ -39,10 +39,10 @@ test('cameras and events share a limit of 20', async () => {
 
 test('each report leaves the window 24 hours after it arrived', async () => {
   const { owner } = await createReporter(1);
-  api.clock.advance(12 * HOUR_MS);
+  api.clock.advanceTime(12 * HOUR_MS);
   for (let count = 0; count < 19; count++) await api.postEvent(owner);
 
-  api.clock.advance(12 * HOUR_MS);
+  api.clock.advanceTime(12 * HOUR_MS);
 
   expect((await api.postEvent(owner)).status).toBe(201);
   expect(await api.postEvent(owner)).toMatchObject(REFUSAL);
@@ -54,7 +54,7 @@ test('ageS does not move a report out of the window', async () => {
     ageS: 3 * 3600,
   });
 
-  api.clock.advance(23 * HOUR_MS);
+  api.clock.advanceTime(23 * HOUR_MS);
 
   expect(await api.postEvent(owner)).toMatchObject(REFUSAL);
 });

@@ -26,9 +26,9 @@ describe('lifetime', () => {
   ])('%s leaves its tile after %i h', async (type, lifetimeHours) => {
     const { event } = await api.createEvent({ type });
 
-    api.clock.advance(lifetimeHours * HOUR_MS - MINUTE_MS);
+    api.clock.advanceTime(lifetimeHours * HOUR_MS - MINUTE_MS);
     expect(await api.findInTile(event)).toEqual(event);
-    api.clock.advance(MINUTE_MS);
+    api.clock.advanceTime(MINUTE_MS);
     expect(await api.findInTile(event)).toBeUndefined();
   });
 
@@ -97,7 +97,7 @@ describe('ending', () => {
 
   test('an up-vote does not revive an expired event', async () => {
     const { event } = await api.createEvent();
-    api.clock.advance(2 * HOUR_MS);
+    api.clock.advanceTime(2 * HOUR_MS);
 
     const response = await api.postVote(await api.createUser(), event, 1);
 
@@ -108,7 +108,7 @@ describe('ending', () => {
     '%s of an ended event gets 404',
     async method => {
       const { owner, event } = await api.createEvent();
-      api.clock.advance(2 * HOUR_MS);
+      api.clock.advanceTime(2 * HOUR_MS);
 
       const response = await api.send(`${method} /events/${event.id}`, owner, {
         note: 'Late',

@@ -148,7 +148,7 @@ test.each([
     const { email } = await api.createUser();
     const code = await receiveCode(email);
 
-    api.clock.advance(ageMinutes * MINUTE_MS);
+    api.clock.advanceTime(ageMinutes * MINUTE_MS);
 
     expect((await postReset(email, code)).status).toBe(expectedStatus);
   }
@@ -200,7 +200,7 @@ test('the cap on codes lifts after a day', async () => {
   const { email } = await api.createUser();
   for (let count = 0; count < 5; count++) await receiveCode(email);
 
-  api.clock.advance(DAY_MS);
+  api.clock.advanceTime(DAY_MS);
 
   expect((await postReset(email, await receiveCode(email))).status).toBe(200);
 });

@@ -71,7 +71,7 @@ describe.each([
   test('a report resent after its deletion is not stored again', async () => {
     const { owner, report, path } = await createReport();
     await api.send(`DELETE ${path}`, owner);
-    api.clock.advance(30 * DAY_MS);
+    api.clock.advanceTime(30 * DAY_MS);
 
     const response = await api.send(`POST /${collection}`, owner, report);
 
@@ -121,7 +121,7 @@ test.each([
   ['been purged', 2 * DAY_MS],
 ])('an event that has %s is not stored again', async (_state, elapsedMs) => {
   const { owner, event } = await api.createEvent();
-  api.clock.advance(elapsedMs);
+  api.clock.advanceTime(elapsedMs);
   await purgeEndedEvents(api.database, api.clock.now());
 
   expect((await api.postEvent(owner, event)).status).toBe(404);
@@ -132,7 +132,7 @@ test('a resent vote changes nothing', async () => {
   const { camera } = await api.createCamera();
   const voter = await api.createUser();
   const { body } = await api.postVote(voter, camera, 1);
-  api.clock.advance(DAY_MS);
+  api.clock.advanceTime(DAY_MS);
 
   expect(await api.postVote(voter, camera, 1)).toMatchObject({
     status: 200,

@@ -44,7 +44,7 @@ describe('votes on a camera', () => {
 
   test('only an up-vote sets lastConfirmedAt', async () => {
     const { camera } = await api.createCamera();
-    api.clock.advance(DAY_MS);
+    api.clock.advanceTime(DAY_MS);
     const votedAtMs = api.clock.now().getTime();
 
     await api.addVotes(camera, [-1]);

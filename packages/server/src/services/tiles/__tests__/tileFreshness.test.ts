@@ -181,7 +181,7 @@ test('an event leaves a cached tile when it expires', async () => {
   await waitForChange(messages, 'events');
   expect(await readIds('events')).toEqual([id]);
 
-  reader.clock.advance(HOUR_MS);
+  reader.clock.advanceTime(HOUR_MS);
   expect(await readIds('events')).toEqual([]);
 });
 
