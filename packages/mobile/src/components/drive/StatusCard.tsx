@@ -2,6 +2,7 @@
 
 import { StyleSheet, View } from 'react-native';
 import { getReadoutHeadline } from '../../drive/readoutText';
+import type { DriveReadout } from '../../drive/types';
 import { formatDistance, formatLimit } from '../../helpers/format';
 import {
   useDistanceUnit,
