@@ -86,7 +86,7 @@ export function StatusCard() {
   const isAreaLoaded = useDriveState(state => state.isAreaLoaded);
   const isMuted = useIsCountryMuted();
   const distanceUnit = useDistanceUnit();
-  const { alertDistanceM, isEstimated, status, targetAhead } = readout;
+  const { alertDistanceM, isEstimated, targetAhead } = readout;
 
   const { background, foreground, icon, word } =
     STATUS_STYLES[getCardStatus(readout, isAreaLoaded && !isMuted)];
