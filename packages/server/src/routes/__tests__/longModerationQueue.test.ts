@@ -32,16 +32,14 @@ function insertDisputedCamera(index) {
 }
 
 async function insertProblems(camera, users, createdAt) {
-  await api.context.database
-    .insert(problems)
-    .values(
-      users.map(user => ({
-        cameraId: camera.id,
-        userId: user.id,
-        kind: 'gone',
-        createdAt,
-      }))
-    );
+  await api.context.database.insert(problems).values(
+    users.map(user => ({
+      cameraId: camera.id,
+      userId: user.id,
+      kind: 'gone',
+      createdAt,
+    }))
+  );
 }
 
 test('a disputed camera past the limit appears once another is dealt with', async () => {
