@@ -9,9 +9,7 @@ import {
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import {
   check,
-  doublePrecision,
   index,
-  integer,
   pgEnum,
   pgTable,
   primaryKey,
@@ -21,12 +19,13 @@ import {
 } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import {
-  geohash,
+  hasValidVoteTotals,
   isValidDirection,
   isValidLimit,
   isValidPosition,
   timestamptz,
 } from './columns';
+import { createReportColumns } from './reportColumns';
 
 export const cameraType = pgEnum('camera_type', CAMERA_TYPES);
 export const cameraStatus = pgEnum('camera_status', CAMERA_STATUSES);
@@ -43,22 +42,11 @@ export function isDisputed(
 export const cameras = pgTable(
   'cameras',
   {
-    id: uuid('id').primaryKey().defaultRandom(),
+    ...createReportColumns(),
     type: cameraType('type').notNull(),
-    lat: doublePrecision('lat').notNull(),
-    lng: doublePrecision('lng').notNull(),
-    geohash: geohash('geohash').notNull(),
     countryCode: text('country_code').notNull(),
     limitKmh: smallint('limit_kmh'),
-    directionDeg: smallint('direction_deg'),
-    note: text('note'),
     status: cameraStatus('status').notNull().default('pending'),
-    upVotes: integer('up_votes').notNull().default(0),
-    downVotes: integer('down_votes').notNull().default(0),
-    /** Null once the submitter's account is deleted. */
-    createdBy: uuid('created_by').references(() => users.id, {
-      onDelete: 'set null',
-    }),
     createdAt: timestamptz('created_at').notNull(),
     lastConfirmedAt: timestamptz('last_confirmed_at').notNull(),
     hiddenAt: timestamptz('hidden_at'),
@@ -74,10 +62,7 @@ export const cameras = pgTable(
     check('cameras_country_code_check', sql`length(${table.countryCode}) = 2`),
     check('cameras_limit_check', isValidLimit(table.limitKmh)),
     check('cameras_direction_check', isValidDirection(table.directionDeg)),
-    check(
-      'cameras_votes_check',
-      sql`${table.upVotes} >= 0 and ${table.downVotes} >= 0`
-    ),
+    check('cameras_votes_check', hasValidVoteTotals(table)),
   ]
 );
 

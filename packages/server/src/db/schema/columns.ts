@@ -27,3 +27,9 @@ export function isValidDirection(directionDeg: Column): SQL {
 export function isValidLimit(limitKmh: Column): SQL {
   return sql`${limitKmh} between ${MIN_LIMIT_KMH} and ${MAX_LIMIT_KMH} and ${limitKmh} % ${LIMIT_STEP} = 0`.inlineParams();
 }
+
+export function hasValidVoteTotals(
+  table: Record<'upVotes' | 'downVotes', Column>
+): SQL {
+  return sql`${table.upVotes} >= 0 and ${table.downVotes} >= 0`;
+}
